@@ -1,0 +1,3 @@
+export * from './commands.js';
+export * from './messages.js';
+export * from './reports.js';
