@@ -1,0 +1,11 @@
+import type { Notification } from '../../services/types';
+
+/** The part of push delivery that belongs to the operating system. */
+export interface NotificationPresenter {
+  /** Resolves to false when the user's settings block `notification`. */
+  display(notification: Notification): Promise<boolean>;
+  dismiss(notificationId: string): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Called once, at start-up. `handler` receives every tap. */
+  setPressHandler(handler: (notification: Notification) => void): void;
+}
