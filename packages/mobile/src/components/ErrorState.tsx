@@ -1,0 +1,29 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props {
+  message: string;
+  onRetry: () => void;
+  title?: string;
+}
+
+export function ErrorState({
+  message,
+  onRetry,
+  title = 'Couldn’t load this',
+}: Props): ReactElement {
+  useAnnouncement(message);
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={title}
+      message={message}
+    >
+      <Button label="Retry" onPress={onRetry} />
+    </EmptyState>
+  );
+}

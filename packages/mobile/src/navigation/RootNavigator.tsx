@@ -1,0 +1,67 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AddPanelScreen } from '../screens/panels/AddPanelScreen';
+import { AlarmAlertScreen } from '../screens/panels/AlarmAlertScreen';
+import { PanelHomeScreen } from '../screens/panels/PanelHomeScreen';
+import { typography, useTheme } from '../theme';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+interface Props {
+  isSignedIn: boolean;
+}
+
+export function RootNavigator({ isSignedIn }: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerBackButtonDisplayMode: 'minimal',
+        headerShadowVisible: false,
+        headerStyle: { backgroundColor: colors.background },
+        headerTintColor: tones.primary.foreground,
+        headerTitleAlign: 'center',
+        headerTitleStyle: {
+          color: colors.text,
+          fontSize: typography.headline.fontSize,
+          fontWeight: typography.headline.fontWeight,
+        },
+      }}
+    >
+      {isSignedIn ? (
+        <>
+          <Stack.Screen
+            name="Tabs"
+            component={TabNavigator}
+            options={{ headerShown: false, title: 'Wardline' }}
+          />
+          <Stack.Screen
+            name="AddPanel"
+            component={AddPanelScreen}
+            options={{ title: 'Add panel' }}
+          />
+          <Stack.Screen
+            name="PanelHome"
+            component={PanelHomeScreen}
+            options={{ title: 'Panel' }}
+          />
+          <Stack.Screen
+            name="AlarmAlert"
+            component={AlarmAlertScreen}
+            // Not a native modal, which would cover the sheets on iOS.
+            options={{ headerShown: false, title: 'Alarm', animation: 'fade' }}
+          />
+        </>
+      ) : (
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ headerShown: false, title: 'Sign in' }}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}
