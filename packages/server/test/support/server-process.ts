@@ -62,9 +62,9 @@ export function postInboundText(
   return fetch(`${serverUrl}/webhooks/kannel`, {
     method: 'POST',
     headers: {
-      authorization: `Basic ${btoa(`kannel:${secret}`)}`,
       'content-type': 'text/plain',
       'x-kannel-from': from,
+      'x-kannel-service': secret,
     },
     body: text,
   });
