@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'packages/*/{test,e2e}/**'];
 const SOURCE_FILES = ['packages/*/{src,dev,bench,scripts}/**/*.{ts,tsx}'];
+const CONSOLE_PAGE_FILES = ['packages/server/dev/console/public/**/*.js'];
 
 const DEV_IMPORT = {
   regex: '(^|/)dev(/|$)',
@@ -39,7 +40,12 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,cjs,mjs}'],
+    ignores: CONSOLE_PAGE_FILES,
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: CONSOLE_PAGE_FILES,
+    languageOptions: { globals: globals.browser },
   },
   {
     files: ['packages/mobile/{test/**/*,jest*}.js'],

@@ -3,11 +3,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Environment } from '../../src/config/config.js';
 
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
-
-export type Environment = Record<string, string | undefined>;
 
 export interface RunningProcess {
   pid: number | undefined;

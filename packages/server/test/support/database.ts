@@ -1,9 +1,11 @@
-// Throwaway databases on the PostgreSQL server that DATABASE_URL names. Paths
-// are relative to the working directory, which npm sets to packages/server.
+// Throwaway databases on the PostgreSQL server that DATABASE_URL names.
 import { createHash, randomBytes } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
-import { migrateDatabase } from '../../src/database/migrate.js';
+import {
+  migrateDatabase,
+  MIGRATIONS_DIRECTORY,
+} from '../../src/database/migrate.js';
 
 const SERVER_URL =
   process.env.DATABASE_URL ??
@@ -67,7 +69,9 @@ async function cloneDatabase(
 
 /** The name holds a hash of the migrations, so a stale template is never used. */
 function getTemplateName(): string {
-  const migrations = readMigrationFiles({ migrationsFolder: 'migrations' });
+  const migrations = readMigrationFiles({
+    migrationsFolder: MIGRATIONS_DIRECTORY,
+  });
   const hash = createHash('sha256').update(JSON.stringify(migrations));
   return `${TEMPLATE_PREFIX}${hash.digest('hex').slice(0, 16)}`;
 }

@@ -1,9 +1,9 @@
 // Runs the production build in dist/ as a child process. `npm run build` comes
 // first, and the working directory is packages/server.
+import type { Environment } from '../../src/config/config.js';
 import {
   findFreePort,
   startProcess,
-  type Environment,
   type RunningProcess,
 } from './child-process.js';
 

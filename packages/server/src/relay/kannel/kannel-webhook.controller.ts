@@ -9,7 +9,7 @@ import {
 } from '@nestjs/common';
 import { z } from 'zod';
 import { Public } from '../../auth/public.decorator.js';
-import { ApiError } from '../../common/api-error.js';
+import { createValidationError } from '../../common/api-error.js';
 import { ReportsService } from '../../reports/reports.service.js';
 import { KannelWebhookGuard } from './kannel-webhook.guard.js';
 
@@ -28,10 +28,9 @@ export class KannelWebhookController {
     @Body({ schema: z.string().default('') }) text: string
   ): Promise<void> {
     if (from === undefined) {
-      throw new ApiError(
-        'validationFailed',
-        'X-Kannel-From is missing: set send-sender = true in kannel.conf',
-        'X-Kannel-From'
+      throw createValidationError(
+        'X-Kannel-From',
+        'is missing; set send-sender = true in kannel.conf'
       );
     }
     await this.reportsService.receiveText({ from, text });

@@ -1,4 +1,4 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import {
   Inject,
   Injectable,
@@ -7,12 +7,13 @@ import {
 } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../common/api-error.js';
+import { computeHash } from '../../common/hash.js';
 
 export const WEBHOOK_SECRET = Symbol('WEBHOOK_SECRET');
 
 /** Digests have equal lengths, which `timingSafeEqual` requires. */
 function computeDigest(value: string): Buffer {
-  return createHash('sha256').update(value).digest();
+  return Buffer.from(computeHash(value));
 }
 
 /**

@@ -6,8 +6,7 @@ import { PHONE_NUMBER_PATTERN } from '../../protocol/index.js';
 const CREDENTIAL_PATTERN = /^[\w.+/=-]+$/;
 
 const credentialSchema = z
-  .string()
-  .trim()
+  .string({ error: 'is required' })
   .regex(CREDENTIAL_PATTERN, 'must consist of letters, digits and _.+/=-');
 
 const sendUrlSchema = z
@@ -31,8 +30,7 @@ export const kannelConfigSchema = z.object({
   KANNEL_USERNAME: credentialSchema,
   KANNEL_PASSWORD: credentialSchema,
   KANNEL_SENDER: z
-    .string()
-    .trim()
+    .string({ error: 'is required' })
     .regex(PHONE_NUMBER_PATTERN, 'must be in E.164, such as +31612345678'),
   KANNEL_WEBHOOK_SECRET: credentialSchema.min(
     32,

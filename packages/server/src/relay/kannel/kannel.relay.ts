@@ -1,10 +1,8 @@
-import { PanelRelay, RelayError } from '../panel-relay.js';
+import { PanelRelay, RelayError, type OutgoingText } from '../panel-relay.js';
 import type { KannelConfig } from './kannel.config.js';
 
 /** Shorter than the app's 15 s request timeout, so the user sees the cause. */
 const SEND_TIMEOUT_MS = 10_000;
-
-type OutgoingText = Parameters<PanelRelay['sendText']>[0];
 
 /** Sends texts through the sendsms interface of Kannel's smsbox. */
 export class KannelRelay extends PanelRelay {
