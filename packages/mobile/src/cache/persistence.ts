@@ -1,0 +1,98 @@
+// Keeps a bounded copy of the query cache on the phone for offline starts.
+
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClient,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import type { KeyValueStore, Unsubscribe } from '../platform/types';
+import { HISTORY_PAGE_SIZE, type EventPages } from './eventCache';
+import { getEventsKey, queryKeys } from './queryKeys';
+
+export const CACHE_KEY = 'queryCache';
+export const MAX_STORED_QUERY_COUNT = 30;
+
+/** Increment when the shape of cached data changes. */
+const CACHE_VERSION = 1;
+
+const STORED_KEY_ROOTS: unknown[] = [
+  ...queryKeys.account,
+  ...queryKeys.panels,
+  ...queryKeys.panelResources,
+  ...queryKeys.events,
+];
+
+const PINNED_KEY_HASHES = [
+  queryKeys.account,
+  queryKeys.panels,
+  getEventsKey({}, HISTORY_PAGE_SIZE),
+].map(key => JSON.stringify(key));
+
+type StoredQuery = DehydratedState['queries'][number];
+
+function getPriority({ queryHash, state }: StoredQuery): number {
+  return PINNED_KEY_HASHES.includes(queryHash)
+    ? Number.MAX_SAFE_INTEGER
+    : state.dataUpdatedAt;
+}
+
+/** Keeps the data without its last error, and only an event list's top page. */
+function trimQuery(query: StoredQuery): StoredQuery[] {
+  let { data } = query.state;
+  if (query.queryKey[0] === queryKeys.events[0]) {
+    const { pages, pageParams } = data as EventPages;
+    if (pageParams[0]?.length !== 0) {
+      return [];
+    }
+    data = { pages: pages.slice(0, 1), pageParams: [[]] };
+  }
+  const state: StoredQuery['state'] = {
+    ...query.state,
+    data,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  };
+  return [{ ...query, state }];
+}
+
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries
+    .flatMap(trimQuery)
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .slice(0, MAX_STORED_QUERY_COUNT);
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createPersister(storage: KeyValueStore): Persister {
+  return createAsyncStoragePersister({
+    storage,
+    key: CACHE_KEY,
+    serialize: serializeCache,
+  });
+}
+
+/** Restores the cache of `userId`, then saves each change until stopped. */
+export function persistCache(
+  queryClient: QueryClient,
+  persister: Persister,
+  userId: string
+): [Unsubscribe, Promise<void>] {
+  return persistQueryClient({
+    queryClient,
+    persister,
+    buster: `${CACHE_VERSION}:${userId}`,
+    // The text fallback needs the SIM number, however old the cache is.
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined &&
+        STORED_KEY_ROOTS.includes(queryKey[0]) &&
+        // An invite holds a code that grants access.
+        !queryKey.includes('invites'),
+    },
+  });
+}

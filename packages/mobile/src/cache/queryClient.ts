@@ -1,0 +1,49 @@
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { isCommandResolved } from '../services/commands';
+import type { Command } from '../services/types';
+import { queryKeys } from './queryKeys';
+
+const DAY_MS = 24 * 60 * 60_000;
+const COMMAND_RETENTION_MS = 5 * 60_000;
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // `always` makes a request fail offline. By default it would be queued.
+      // startSync decides when queries are refetched.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        gcTime: DAY_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  queryClient.setQueryDefaults(queryKeys.panels, {
+    staleTime: Infinity,
+    // The default compares by index. The panel cache compares by id.
+    structuralSharing: false,
+  });
+  queryClient.setQueryDefaults(queryKeys.commands, {
+    staleTime: Infinity,
+    gcTime: COMMAND_RETENTION_MS,
+    // A socket event can beat an HTTP response that holds an earlier status.
+    structuralSharing: (cached, incoming) =>
+      cached && isCommandResolved(cached as Command) ? cached : incoming,
+  });
+  return queryClient;
+}
+
+/**
+ * Refetches the matching queries that are in use, and marks the others stale.
+ * Cancels first: a response already under way may predate the change.
+ */
+export async function refreshQueries(
+  queryClient: QueryClient,
+  filters?: QueryFilters
+): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

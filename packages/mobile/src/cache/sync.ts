@@ -1,0 +1,146 @@
+// Keeps a signed-in cache current: by socket, or by polling while it is down.
+
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { Unsubscribe } from '../platform/types';
+import { getAccount } from '../services/account';
+import { selectIsLive, setServerTime } from '../stores/connection';
+import { subscribeToForeground } from '../stores/foreground';
+import type { SessionScope } from '../stores/sessionScope';
+import {
+  getEventsOptions,
+  HISTORY_PAGE_SIZE,
+  refreshEvents,
+} from './eventCache';
+import { refreshQueries } from './queryClient';
+import { getCommandKey, getPanelResourceKey, queryKeys } from './queryKeys';
+
+export const POLL_INTERVAL_MS = 5_000;
+
+function subscribeToServerEvents(scope: SessionScope): Unsubscribe[] {
+  const { queryClient, panelCache, connection } = scope;
+  const { push } = scope.platform;
+  return [
+    push.onServerEvent('panel.changed', ({ panel, serverTime }) => {
+      setServerTime(connection, serverTime);
+      if (!panelCache.getPanel(panel.id)) {
+        void refreshEvents(queryClient, { panelId: panel.id });
+      }
+      panelCache.storePanel(panel);
+    }),
+    push.onServerEvent('panel.removed', ({ panelId }) =>
+      panelCache.removePanel(panelId)
+    ),
+    push.onServerEvent('panel.invalidated', ({ panelId, resource }) => {
+      if (resource === 'events') {
+        void refreshEvents(queryClient, { panelId });
+        return;
+      }
+      void refreshQueries(queryClient, {
+        queryKey: getPanelResourceKey(panelId, resource),
+      });
+      if (resource === 'members') {
+        void refreshQueries(queryClient, {
+          queryKey: getPanelResourceKey(panelId, 'invites'),
+        });
+      }
+    }),
+    push.onServerEvent('command.changed', command => {
+      queryClient.setQueryData(getCommandKey(command.id), command);
+    }),
+    push.onServerEvent('event.created', event => {
+      void refreshEvents(queryClient, event);
+    }),
+    push.onServerEvent('session.revoked', scope.discardSession),
+    push.onServerEvent('resync', () => void refreshQueries(queryClient)),
+  ];
+}
+
+/** What an offline start shows stays current whichever screen is open. */
+function observeOfflineData(scope: SessionScope): Unsubscribe[] {
+  const { api, queryClient, panelCache } = scope;
+  return [
+    new QueryObserver(queryClient, panelCache.listOptions),
+    new QueryObserver(queryClient, {
+      queryKey: queryKeys.account,
+      queryFn: () => getAccount(api),
+    }),
+    new InfiniteQueryObserver(
+      queryClient,
+      getEventsOptions(scope, {}, HISTORY_PAGE_SIZE)
+    ),
+  ].map(observer => observer.subscribe(() => undefined));
+}
+
+function refreshOnReconnect({
+  platform: { push },
+  connection,
+  queryClient,
+}: SessionScope): Unsubscribe[] {
+  connection.setState({ socketStatus: push.getConnectionStatus() });
+  return [
+    push.onConnectionChange(socketStatus => {
+      connection.setState({ socketStatus });
+      if (socketStatus === 'connected') {
+        void refreshQueries(queryClient);
+      }
+    }),
+    connection.subscribe((state, previous) => {
+      if (state.isOnline && !previous.isOnline) {
+        void refreshQueries(queryClient);
+      }
+    }),
+    subscribeToForeground(() => void refreshQueries(queryClient)),
+  ];
+}
+
+function pollUnlessLive({
+  connection,
+  queryClient,
+}: SessionScope): Unsubscribe {
+  let wasLive = true;
+  const timer = setInterval(() => {
+    const isLive = selectIsLive(connection.getState());
+    const hasRecovered = isLive && !wasLive;
+    wasLive = isLive;
+    if (!isLive && AppState.currentState !== 'background') {
+      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    } else if (hasRecovered) {
+      void queryClient.refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.status === 'error',
+      });
+    }
+  }, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+async function requestPermissionOnce({
+  platform: { notifications },
+  queryClient,
+}: SessionScope): Promise<void> {
+  if ((await notifications.getPermission()) === 'undetermined') {
+    await notifications.requestPermission();
+    await refreshQueries(queryClient, {
+      queryKey: queryKeys.notificationPermission,
+    });
+  }
+}
+
+export function startSync(scope: SessionScope, token: string): Unsubscribe {
+  // A failure shows as a disconnected socket or as a missing permission.
+  function registerPush(): void {
+    scope.platform.push.register(token).catch(() => undefined);
+  }
+
+  const subscriptions = [
+    ...subscribeToServerEvents(scope),
+    ...refreshOnReconnect(scope),
+    ...observeOfflineData(scope),
+    pollUnlessLive(scope),
+    subscribeToForeground(registerPush),
+  ];
+  registerPush();
+  requestPermissionOnce(scope).catch(() => undefined);
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

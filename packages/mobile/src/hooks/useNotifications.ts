@@ -1,0 +1,83 @@
+// The queries here are refetched when the app returns from system settings.
+
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { queryKeys } from '../cache/queryKeys';
+import type { AlarmReadiness, NotificationPermission } from '../platform/types';
+import { sendTestAlarm } from '../services/account';
+import { AppError } from '../services/errors';
+import { useSessionScope, type SessionScope } from '../stores/sessionScope';
+
+export const TEST_ALARM_TIMEOUT_MS = 30_000;
+
+export function useNotificationPermission(): {
+  permission: NotificationPermission | undefined;
+  request: () => Promise<void>;
+  openSettings: () => Promise<void>;
+} {
+  const { notifications } = useSessionScope().platform;
+  const { data, refetch } = useQuery({
+    queryKey: queryKeys.notificationPermission,
+    queryFn: () => notifications.getPermission(),
+  });
+  return {
+    permission: data,
+    async request() {
+      await notifications.requestPermission();
+      await refetch();
+    },
+    openSettings: () => notifications.openSettings('notifications'),
+  };
+}
+
+export function useAlarmReadiness(): UseQueryResult<AlarmReadiness> {
+  const { notifications } = useSessionScope().platform;
+  return useQuery({
+    queryKey: queryKeys.alarmReadiness,
+    queryFn: () => notifications.getAlarmReadiness(),
+  });
+}
+
+function measureTestAlarm({
+  api,
+  platform,
+}: SessionScope): Promise<{ durationMs: number }> {
+  const startedAt = Date.now();
+  let stopWaiting: () => void;
+
+  return new Promise<{ durationMs: number }>((resolve, reject) => {
+    const request = sendTestAlarm(api);
+    request.catch(reject);
+    // The push can arrive before the response that names its id.
+    const unsubscribe = platform.push.onMessage(({ id }) => {
+      const durationMs = Date.now() - startedAt;
+      request.then(({ notificationId }) => {
+        if (notificationId === id) {
+          resolve({ durationMs });
+        }
+      }, reject);
+    });
+    const timer = setTimeout(() => {
+      const message = `No test push within ${TEST_ALARM_TIMEOUT_MS} ms`;
+      reject(new AppError('testAlarmTimedOut', message));
+    }, TEST_ALARM_TIMEOUT_MS);
+    stopWaiting = () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }).finally(() => stopWaiting());
+}
+
+/** Succeeds when the test push has reached this phone. */
+export function useTestAlarm(): UseMutationResult<
+  { durationMs: number },
+  Error,
+  void
+> {
+  const scope = useSessionScope();
+  return useMutation({ mutationFn: () => measureTestAlarm(scope) });
+}

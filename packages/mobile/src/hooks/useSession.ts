@@ -1,0 +1,60 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import {
+  requestCode,
+  revokeCurrentSession,
+  verifyCode,
+} from '../services/auth';
+import type { SessionState } from '../stores/session';
+import { useSessionScope } from '../stores/sessionScope';
+
+interface SessionStatus extends Pick<
+  SessionState,
+  'status' | 'error' | 'wasRevoked'
+> {
+  /** Reads the secure store again. */
+  retry: () => void;
+}
+
+export function useSession(): SessionStatus {
+  const { sessionStore } = useSessionScope();
+  const { status, error, wasRevoked, restore } = useStore(sessionStore);
+  return { status, error, wasRevoked, retry: () => void restore() };
+}
+
+export function useRequestCode(): UseMutationResult<
+  { challengeId: string },
+  Error,
+  { email: string }
+> {
+  const { api } = useSessionScope();
+  return useMutation({ mutationFn: body => requestCode(api, body) });
+}
+
+export function useVerifyCode(): UseMutationResult<
+  void,
+  Error,
+  { challengeId: string; code: string }
+> {
+  const { api, platform, sessionStore } = useSessionScope();
+  return useMutation({
+    async mutationFn(challenge) {
+      const { token, user } = await verifyCode(api, {
+        ...challenge,
+        deviceName: platform.device.deviceName,
+      });
+      await sessionStore.getState().signIn({ token, userId: user.id });
+    },
+  });
+}
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { api, sessionStore } = useSessionScope();
+  return useMutation({
+    async mutationFn() {
+      await sessionStore.getState().signOut();
+      // Offline, the erased token expires on the server by itself.
+      revokeCurrentSession(api).catch(() => undefined);
+    },
+  });
+}
