@@ -36,6 +36,10 @@ export class SocketPushService implements PushService {
     });
   }
 
+  protected get isRegistered(): boolean {
+    return this.connection !== null;
+  }
+
   register(token: string): Promise<void> {
     if (this.connection?.token !== token) {
       this.openConnection(token);

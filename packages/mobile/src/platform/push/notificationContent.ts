@@ -1,3 +1,5 @@
+import { formatZone } from '../../formatting/events';
+import { formatTime } from '../../formatting/time';
 import type { Notification } from '../../services/types';
 
 export interface NotificationContent {
@@ -10,20 +12,22 @@ export interface NotificationContent {
 export function getNotificationContent(
   notification: Notification
 ): NotificationContent {
-  const { type, panelName, zone, zoneName } = notification;
-  const zoneParts = [zone === null ? null : `Zone ${zone}`, zoneName];
-  const zoneLabel = zoneParts.filter(part => part !== null).join(' · ');
+  const { type, panelName, zone, zoneName, at, timezone } = notification;
+  // A notification can arrive hours late, so it states the event's own time.
+  const time = formatTime(at, timezone ?? undefined);
+  const zoneAndTime =
+    zone === null ? null : `${formatZone(zone, zoneName)} at ${time}`;
   switch (type) {
     case 'intrusion':
       return {
         title: `Intrusion at ${panelName}`,
-        body: zoneLabel || 'A sensor was triggered.',
+        body: zoneAndTime ?? `A sensor was triggered at ${time}.`,
         isAlarm: true,
       };
     case 'tamper':
       return {
         title: `Tampering at ${panelName}`,
-        body: zoneLabel || 'The panel was opened or moved.',
+        body: zoneAndTime ?? `The panel was opened or moved at ${time}.`,
         isAlarm: true,
       };
     case 'test':
@@ -35,19 +39,19 @@ export function getNotificationContent(
     case 'powerLost':
       return {
         title: `Power cut at ${panelName}`,
-        body: 'The panel is running on its backup battery.',
+        body: `The panel switched to its backup battery at ${time}.`,
         isAlarm: false,
       };
     case 'lowBackup':
       return {
         title: `Battery low at ${panelName}`,
-        body: 'An hour or less of backup power is left.',
+        body: `At ${time}, an hour or less of backup power was left.`,
         isAlarm: false,
       };
     case 'offline':
       return {
         title: `${panelName} is not answering`,
-        body: 'Check its power, signal and SIM credit.',
+        body: `Offline since ${time}. Check its power, signal and SIM credit.`,
         isAlarm: false,
       };
   }
