@@ -7,6 +7,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import {
   BackHandler,
   Keyboard,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -54,6 +55,9 @@ function SheetContent({
   useEffect(() => registerSheet(), [registerSheet]);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

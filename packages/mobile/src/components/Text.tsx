@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typography, useTheme, type Theme, type Tone } from '../theme';
+import {
+  onGradient,
+  typography,
+  useTheme,
+  type Theme,
+  type Tone,
+} from '../theme';
 
-type TextColor = 'default' | 'secondary' | Tone;
+type TextColor =
+  'default' | 'secondary' | 'onGradient' | 'onGradientSecondary' | Tone;
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -16,6 +23,10 @@ function getTextColor(theme: Theme, color: TextColor): string {
       return theme.colors.text;
     case 'secondary':
       return theme.colors.secondaryText;
+    case 'onGradient':
+      return onGradient.text;
+    case 'onGradientSecondary':
+      return onGradient.secondaryText;
     default:
       return theme.tones[color].foreground;
   }

@@ -8,14 +8,18 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { PanelsScreen } from '../screens/panels/PanelsScreen';
 import { typography, useTheme } from '../theme';
-import type { TabParamList } from './types';
+import type { RootScreenProps, TabParamList } from './types';
+import { useNotificationRouting } from './useNotificationRouting';
 
 const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS = { Panels: Shield, History: Clock, Account: CircleUser };
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator({
+  navigation,
+}: RootScreenProps<'Tabs'>): ReactElement {
+  useNotificationRouting(navigation);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (

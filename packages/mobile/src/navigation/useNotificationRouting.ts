@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { usePlatform } from '../platform/PlatformContext';
+import { getNotificationContent } from '../platform/push/notificationContent';
+import type { Notification } from '../services/types';
+import type { RootScreenProps, RootStackParamList } from './types';
+
+type Navigation = RootScreenProps<'Tabs'>['navigation'];
+
+function isAlarm(notification: Notification): boolean {
+  return getNotificationContent(notification).isAlarm;
+}
+
+/** Updates the open alert of the same panel, and stacks any other. */
+function openAlarmAlert(
+  navigation: Navigation,
+  notification: Notification
+): void {
+  const route = navigation.getState().routes.at(-1);
+  const openAlert =
+    route?.name === 'AlarmAlert'
+      ? (route.params as RootStackParamList['AlarmAlert'])
+      : null;
+  if (openAlert?.notification.panelId === notification.panelId) {
+    navigation.navigate('AlarmAlert', { notification });
+  } else {
+    navigation.push('AlarmAlert', { notification });
+  }
+}
+
+/** Opens the screen for an incoming alarm or a tapped notification. */
+export function useNotificationRouting(navigation: Navigation): void {
+  const { push } = usePlatform();
+
+  useEffect(
+    () =>
+      // The notification keeps sounding: the user may not be looking.
+      push.onMessage(notification => {
+        if (isAlarm(notification)) {
+          openAlarmAlert(navigation, notification);
+        }
+      }),
+    [navigation, push]
+  );
+
+  useEffect(
+    () =>
+      push.onOpen(notification => {
+        void push.dismissNotification(notification.id);
+        if (isAlarm(notification)) {
+          openAlarmAlert(navigation, notification);
+        } else if (notification.panelId !== null) {
+          navigation.navigate('PanelHome', { panelId: notification.panelId });
+        }
+      }),
+    [navigation, push]
+  );
+}

@@ -1,0 +1,97 @@
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import { useLayoutEffect, type ReactElement } from 'react';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  KeypadHelpNote,
+  ListSkeleton,
+  Screen,
+  Skeleton,
+} from '../../components';
+import { formatPowerCut, POWER_ICONS } from '../../formatting/power';
+import { usePanel, useRefreshPanels } from '../../hooks/usePanels';
+import type { RootScreenProps } from '../../navigation/types';
+import { getErrorMessage } from '../../services/errors';
+import { ConnectionNotice } from './ConnectionNotice';
+import { AccessLinks } from './home/AccessLinks';
+import { PanelGuidance } from './home/PanelGuidance';
+import { PanelHero } from './home/PanelHero';
+import { PanelLinks } from './home/PanelLinks';
+import { RecentEvents } from './home/RecentEvents';
+import { StatusTiles } from './home/StatusTiles';
+
+export function PanelHomeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PanelHome'>): ReactElement {
+  const { panelId } = route.params;
+  const { data: panel, error, refetch } = usePanel(panelId);
+  const { refresh, isRefreshing } = useRefreshPanels(panelId);
+  const title = panel?.name;
+
+  useLayoutEffect(() => {
+    if (title !== undefined) {
+      navigation.setOptions({ title });
+    }
+  }, [navigation, title]);
+
+  if (panel === null) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={ShieldX}
+          tone="neutral"
+          title="Panel no longer available"
+          message="It was deleted, or it is no longer shared with you."
+        >
+          <Button
+            label="Back to Panels"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Panels' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  if (panel === undefined) {
+    return (
+      <Screen>
+        {error ? (
+          <ErrorState
+            title="Couldn’t load this panel"
+            message={getErrorMessage(error)}
+            onRetry={() => void refetch()}
+          />
+        ) : (
+          <>
+            <Skeleton height={320} />
+            <ListSkeleton />
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    // A notification can switch this route to another panel.
+    <Screen key={panelId} isRefreshing={isRefreshing} onRefresh={refresh}>
+      <ConnectionNotice />
+      {panel.powerSource === 'backup' && (
+        <Banner
+          tone="warning"
+          icon={POWER_ICONS.backup}
+          message={formatPowerCut(panel)}
+        />
+      )}
+      <PanelHero panel={panel} />
+      <PanelGuidance panel={panel} />
+      <StatusTiles panel={panel} />
+      <RecentEvents panel={panel} />
+      <PanelLinks panel={panel} />
+      <AccessLinks panel={panel} />
+      <KeypadHelpNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { Button, Sheet } from '../../../components';
+import { getErrorMessage, hasErrorCode } from '../../../services/errors';
+import type { Arming } from './progressMessage';
+
+interface Props {
+  panelName: string;
+  arming: Arming;
+}
+
+export function TextFallbackSheet({
+  panelName,
+  arming,
+}: Props): ReactElement | null {
+  const { textFallback, sendText, dismissTextFallback } = arming;
+  if (textFallback === null) {
+    return null;
+  }
+  const { type, error } = textFallback;
+  const isDisconnected = hasErrorCode(error, 'offline', 'unreachable');
+  const offer = `You can still ${type} ${panelName} by text. This phone’s number must be stored on the panel.`;
+
+  return (
+    <Sheet
+      isOpen
+      onClose={dismissTextFallback}
+      icon={MessageSquareText}
+      title={isDisconnected ? 'No connection' : `Couldn’t ${type} the panel`}
+      message={isDisconnected ? offer : `${getErrorMessage(error)}\n\n${offer}`}
+    >
+      <Button
+        label="Send by text from this phone instead"
+        onPress={() => void sendText()}
+      />
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={dismissTextFallback}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  GradientBackground,
+  useAnnouncement,
+} from '../../../components';
+import { PANEL_STATES } from '../../../formatting/states';
+import { useArming } from '../../../hooks/useArming';
+import { getErrorMessage } from '../../../services/errors';
+import type { Panel } from '../../../services/types';
+import { gradients, radius, spacing } from '../../../theme';
+import { getProgressMessage } from '../arming/progressMessage';
+import { TextFallbackSheet } from '../arming/TextFallbackSheet';
+import { HeroStatus } from './HeroStatus';
+
+export function PanelHero({ panel }: { panel: Panel }): ReactElement {
+  const arming = useArming(panel.id);
+  const { send, canArm, canDisarm, pendingType, error } = arming;
+  const { label, tone } = PANEL_STATES[panel.state];
+  const progressMessage = getProgressMessage(arming);
+  useAnnouncement(`${panel.name}: ${label}`);
+  useAnnouncement(progressMessage);
+
+  return (
+    <>
+      <View style={styles.hero}>
+        <GradientBackground gradient={gradients[tone]} />
+        <HeroStatus panel={panel} progressMessage={progressMessage} />
+        <View style={styles.buttons}>
+          <Button
+            label="Arm"
+            icon={Lock}
+            variant={canArm ? 'gradientPrimary' : 'gradientSecondary'}
+            isDisabled={!canArm}
+            isLoading={pendingType === 'arm'}
+            onPress={() => send('arm')}
+            style={styles.button}
+          />
+          <Button
+            label="Disarm"
+            icon={LockOpen}
+            variant={canDisarm ? 'gradientPrimary' : 'gradientSecondary'}
+            isDisabled={!canDisarm}
+            isLoading={pendingType === 'disarm'}
+            onPress={() => send('disarm')}
+            style={styles.button}
+          />
+        </View>
+      </View>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <TextFallbackSheet panelName={panel.name} arming={arming} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // Equal widths; large text moves the second button to its own line.
+  button: { flexGrow: 1, minWidth: '47%' },
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import {
+  Banner,
+  EventRow,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  SectionHeader,
+} from '../../../components';
+import { useRecentEvents } from '../../../hooks/useEvents';
+import type { RootNavigation } from '../../../navigation/types';
+import { getErrorMessage } from '../../../services/errors';
+import type { Panel } from '../../../services/types';
+
+interface Props {
+  panel: Panel;
+}
+
+function EventList({ panel }: Props): ReactElement {
+  const { data: events, error, refetch } = useRecentEvents(panel.id);
+  if (events === undefined) {
+    return error ? (
+      <Banner
+        tone="neutral"
+        icon={CircleAlert}
+        title="Couldn’t load the events"
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
+    ) : (
+      <ListSkeleton rowCount={3} />
+    );
+  }
+  return (
+    <ListGroup>
+      {events.length === 0 && (
+        <ListRow
+          icon={Clock}
+          title="No events yet"
+          subtitle="Arming, disarming and alarms appear here."
+        />
+      )}
+      {events.map(event => (
+        <EventRow key={event.id} event={event} zones={panel.zones} hasDate />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function RecentEvents({ panel }: Props): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <>
+      <SectionHeader
+        title="Recent events"
+        action={{
+          label: 'See all',
+          onPress: () =>
+            navigation.navigate('PanelHistory', { panelId: panel.id }),
+        }}
+      />
+      <EventList panel={panel} />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Cpu from 'lucide-react-native/icons/cpu';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text } from '../../../components';
+import { formatBackupLeft, POWER_ICONS } from '../../../formatting/power';
+import type { Panel } from '../../../services/types';
+import { spacing, useTheme } from '../../../theme';
+
+interface TileProps {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  isWarning?: boolean;
+}
+
+function Tile({
+  icon: Icon,
+  title,
+  detail,
+  isWarning = false,
+}: TileProps): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <Card accessible style={styles.tile}>
+      <Icon
+        size={22}
+        color={isWarning ? tones.warning.foreground : colors.secondaryText}
+      />
+      <View style={styles.texts}>
+        <Text variant="captionStrong" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function StatusTiles({ panel }: { panel: Panel }): ReactElement {
+  const isOnBackup = panel.powerSource === 'backup';
+  return (
+    <View style={styles.tiles}>
+      <Tile
+        icon={POWER_ICONS[panel.powerSource]}
+        title={isOnBackup ? 'On backup' : 'Mains power'}
+        detail={
+          isOnBackup
+            ? (formatBackupLeft(panel) ?? 'Battery')
+            : 'Backup up to 10 h'
+        }
+        isWarning={isOnBackup}
+      />
+      <Tile icon={Cpu} title={panel.firmwareVersion} detail="Firmware" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    flexGrow: 1,
+    minWidth: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+  },
+  texts: { flexShrink: 1 },
+  title: { fontSize: 15, lineHeight: 20 },
+});

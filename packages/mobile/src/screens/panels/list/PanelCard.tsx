@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, StateBadge, Text, Touchable } from '../../../components';
+import { formatPowerSource, POWER_ICONS } from '../../../formatting/power';
+import { PANEL_STATES, SITE_TYPES } from '../../../formatting/states';
+import { joinDetails } from '../../../formatting/text';
+import { formatRelativeTime } from '../../../formatting/time';
+import { useServerTime } from '../../../hooks/useConnection';
+import type { Panel } from '../../../services/types';
+import { radius, spacing, useTheme } from '../../../theme';
+
+const LAST_SEEN_REFRESH_MS = 30_000;
+
+interface Props {
+  panel: Panel;
+  onPress: (panelId: string) => void;
+}
+
+export const PanelCard = memo(function PanelCard({
+  panel,
+  onPress,
+}: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  const now = useServerTime(LAST_SEEN_REFRESH_MS);
+  const { label: siteLabel, icon: SiteIcon } = SITE_TYPES[panel.siteType];
+  const PowerIcon = POWER_ICONS[panel.powerSource];
+  const isOnBackup = panel.powerSource === 'backup';
+  const site = joinDetails([
+    siteLabel,
+    panel.role === 'member' && 'Shared with you',
+  ]);
+  const power = formatPowerSource(panel);
+  const lastSeen = `Seen ${formatRelativeTime(panel.lastSeenAt, now)}`;
+  const stateLabel = PANEL_STATES[panel.state].label;
+
+  return (
+    <Touchable
+      aria-label={[panel.name, stateLabel, site, power, lastSeen].join(', ')}
+      onPress={() => onPress(panel.id)}
+    >
+      <Card>
+        <View style={styles.summary}>
+          <View style={[styles.siteIcon, { backgroundColor: colors.fill }]}>
+            <SiteIcon size={22} color={colors.text} />
+          </View>
+          <View style={[styles.wrappingRow, styles.identity]}>
+            <View style={styles.titles}>
+              <Text variant="headline">{panel.name}</Text>
+              <Text variant="caption" color="secondary">
+                {site}
+              </Text>
+            </View>
+            <StateBadge state={panel.state} />
+          </View>
+        </View>
+        <View
+          style={[
+            styles.wrappingRow,
+            styles.details,
+            { borderColor: colors.border },
+          ]}
+        >
+          <View style={styles.power}>
+            <PowerIcon
+              size={15}
+              color={
+                isOnBackup ? tones.warning.foreground : colors.secondaryText
+              }
+            />
+            <Text
+              variant="caption"
+              color={isOnBackup ? 'warning' : 'secondary'}
+              style={styles.powerLabel}
+            >
+              {power}
+            </Text>
+          </View>
+          <Text variant="caption" color="secondary">
+            {lastSeen}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  siteIcon: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+  },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  identity: { flex: 1 },
+  titles: { flexGrow: 1, flexBasis: 88 },
+  details: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
+  power: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  powerLabel: { flexShrink: 1 },
+});

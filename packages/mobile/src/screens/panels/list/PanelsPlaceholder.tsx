@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListSkeleton,
+} from '../../../components';
+import type { RootNavigation } from '../../../navigation/types';
+import { getErrorMessage } from '../../../services/errors';
+
+interface Props {
+  isLoaded: boolean;
+  error: Error | null;
+  onRetry: () => void;
+}
+
+/** The empty, error or loading state of a list without rows. */
+export function PanelsPlaceholder({
+  isLoaded,
+  error,
+  onRetry,
+}: Props): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  if (isLoaded) {
+    return (
+      <EmptyState
+        icon={ShieldPlus}
+        title="No panels yet"
+        message="Add your alarm panel, or join one with an invite code."
+      >
+        <Button
+          label="Add panel"
+          onPress={() => navigation.navigate('AddPanel')}
+        />
+        <Button
+          label="Join panel"
+          variant="secondary"
+          onPress={() => navigation.navigate('JoinPanel')}
+        />
+      </EmptyState>
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState
+        title="Couldn’t load your panels"
+        message={getErrorMessage(error)}
+        onRetry={onRetry}
+      />
+    );
+  }
+  return <ListSkeleton />;
+}
