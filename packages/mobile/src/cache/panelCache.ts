@@ -23,11 +23,19 @@ export interface PanelCache {
   removePanel(panelId: string): void;
 }
 
+const ATTENTION_RANKS = { alarm: 0, warning: 1, none: 2 };
+
 function getAttentionRank({ state, powerSource }: Panel): number {
   if (state === 'alarm') {
-    return 0;
+    return ATTENTION_RANKS.alarm;
   }
-  return state === 'unknown' || powerSource === 'backup' ? 1 : 2;
+  return state === 'unknown' || powerSource === 'backup'
+    ? ATTENTION_RANKS.warning
+    : ATTENTION_RANKS.none;
+}
+
+export function needsAttention(panel: Panel): boolean {
+  return getAttentionRank(panel) < ATTENTION_RANKS.none;
 }
 
 function comparePanels(first: Panel, second: Panel): number {

@@ -4,6 +4,14 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AddPanelScreen } from '../screens/panels/AddPanelScreen';
 import { AlarmAlertScreen } from '../screens/panels/AlarmAlertScreen';
 import { PanelHomeScreen } from '../screens/panels/PanelHomeScreen';
+import { SettingsScreen } from '../screens/panels/settings/SettingsScreen';
+import { TimezoneScreen } from '../screens/panels/settings/TimezoneScreen';
+import { ZonesScreen } from '../screens/panels/settings/ZonesScreen';
+import { ReconnectScreen } from '../screens/panels/settings/ReconnectScreen';
+import { NumbersScreen } from '../screens/panels/numbers/NumbersScreen';
+import { NumberEditorScreen } from '../screens/panels/numbers/NumberEditorScreen';
+import { SchedulesScreen } from '../screens/panels/schedules/SchedulesScreen';
+import { FirmwareScreen } from '../screens/panels/firmware/FirmwareScreen';
 import { typography, useTheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -48,6 +56,26 @@ export function RootNavigator({ isSignedIn }: Props): ReactElement {
             component={PanelHomeScreen}
             options={{ title: 'Panel' }}
           />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Timezone" component={TimezoneScreen} />
+          <Stack.Screen
+            name="Zones"
+            component={ZonesScreen}
+            options={{ title: 'Zone names' }}
+          />
+          <Stack.Screen
+            name="Reconnect"
+            component={ReconnectScreen}
+            options={{ title: 'Reconnect panel' }}
+          />
+          <Stack.Screen name="Numbers" component={NumbersScreen} />
+          <Stack.Screen
+            name="NumberEditor"
+            component={NumberEditorScreen}
+            options={{ title: 'Stored number' }}
+          />
+          <Stack.Screen name="Schedules" component={SchedulesScreen} />
+          <Stack.Screen name="Firmware" component={FirmwareScreen} />
           <Stack.Screen
             name="AlarmAlert"
             component={AlarmAlertScreen}

@@ -4,7 +4,11 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Notification } from '../services/types';
+import type {
+  ContactKind,
+  ContactNumber,
+  Notification,
+} from '../services/types';
 
 interface PanelParams {
   panelId: string;
@@ -23,12 +27,16 @@ export type RootStackParamList = {
   JoinPanel: undefined;
   PanelHome: PanelParams;
   AlarmAlert: { notification: Notification };
-  Settings: PanelParams;
-  Timezone: PanelParams;
+  Settings: PanelParams & { chosenTimezone?: string };
+  Timezone: PanelParams & { timezone: string };
   Reconnect: PanelParams;
   Zones: PanelParams;
-  Numbers: PanelParams;
-  NumberEditor: PanelParams;
+  Numbers: PanelParams & { draft?: ContactNumber[] };
+  NumberEditor: PanelParams & {
+    kind: ContactKind;
+    slot: number;
+    numbers: ContactNumber[];
+  };
   Schedules: PanelParams;
   Firmware: PanelParams;
   PanelHistory: PanelParams;

@@ -14,9 +14,3 @@ export function normalizePhoneNumber(text: string): string | null {
   const parsed = parsePhoneNumberFromString(international, { extract: false });
   return parsed?.isPossible() && !parsed.ext ? parsed.number : null;
 }
-
-export function formatPhoneNumber(e164Number: string): string {
-  return (
-    parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number
-  );
-}

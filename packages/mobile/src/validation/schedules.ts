@@ -32,3 +32,17 @@ export function findScheduleConflict(
   const otherAction = entry.action === 'arm' ? 'disarms' : 'arms';
   return `Another entry ${otherAction} the panel on ${WEEKDAY_NAMES[conflictingDay - 1]} at ${entry.time}.`;
 }
+
+/** One form for equal schedules: no ids, days ascending, entries by time. */
+export function normalizeSchedule(entries: ScheduleEntry[]): ScheduleEntry[] {
+  return entries
+    .map(({ time, action, days, enabled }) => ({
+      time,
+      action,
+      days: [...days].sort((first, second) => first - second),
+      enabled,
+    }))
+    .sort((first, second) =>
+      JSON.stringify(first).localeCompare(JSON.stringify(second))
+    );
+}

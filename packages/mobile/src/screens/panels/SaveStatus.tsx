@@ -1,0 +1,53 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  useAnnouncement,
+  useScreenContentStyle,
+} from '../../components';
+import type { PanelSave } from '../../hooks/usePanelSave';
+import { getErrorMessage } from '../../services/errors';
+import { spacing } from '../../theme';
+
+const SAVED_MESSAGE = 'Saved on the panel.';
+
+interface Props extends Pick<PanelSave<unknown>, 'status' | 'error'> {
+  onRetry: () => void;
+}
+
+/** Goes above a Screen, so it stays in view however far the content scrolls. */
+export function SaveStatus({
+  status,
+  error,
+  onRetry,
+}: Props): ReactElement | null {
+  const contentStyle = useScreenContentStyle();
+  useAnnouncement(status === 'saved' ? SAVED_MESSAGE : null);
+  if (status === 'idle') {
+    return null;
+  }
+  return (
+    <View style={[contentStyle, styles.container]}>
+      {status === 'pending' && (
+        <Banner tone="warning" icon={RadioTower} message="Waiting for panel…" />
+      )}
+      {status === 'saved' && (
+        <Banner tone="success" icon={CircleCheck} message={SAVED_MESSAGE} />
+      )}
+      {status === 'failed' && (
+        <Banner
+          tone="danger"
+          title="Not saved"
+          message={getErrorMessage(error)}
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 0, paddingBottom: spacing.xs },
+});

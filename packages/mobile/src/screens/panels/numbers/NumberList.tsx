@@ -1,0 +1,85 @@
+import { dequal } from 'dequal';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListGroup, ListRow, SectionHeader, Text } from '../../../components';
+import { formatPhoneNumber } from '../../../formatting/text';
+import type { ContactKind, ContactNumber } from '../../../services/types';
+import { radius, useTheme } from '../../../theme';
+import { LIMITS } from '../../../validation/limits';
+import { findFreeSlot } from '../../../validation/numbers';
+import { CONTACT_KINDS } from './contactKinds';
+
+function SlotBadge({ slot }: { slot: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.fill }]}>
+      <Text variant="captionStrong">{slot}</Text>
+    </View>
+  );
+}
+
+interface Props {
+  kind: ContactKind;
+  numbers: ContactNumber[];
+  storedNumbers: ContactNumber[];
+  isDisabled: boolean;
+  onEditSlot: (kind: ContactKind, slot: number) => void;
+}
+
+export function NumberList({
+  kind,
+  numbers,
+  storedNumbers,
+  isDisabled,
+  onEditSlot,
+}: Props): ReactElement {
+  const { title, addLabel } = CONTACT_KINDS[kind];
+  const entries = numbers.filter(entry => entry.kind === kind);
+  const freeSlot = findFreeSlot(numbers, kind);
+
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        detail={`${entries.length} of ${LIMITS.slotCount}`}
+      />
+      <ListGroup>
+        {entries.map(entry => {
+          const number = formatPhoneNumber(entry.number);
+          const isStored = storedNumbers.some(stored => dequal(stored, entry));
+          return (
+            <ListRow
+              key={entry.slot}
+              leading={<SlotBadge slot={entry.slot} />}
+              title={entry.label || number}
+              subtitle={entry.label ? number : undefined}
+              value={isStored ? undefined : 'Unsaved'}
+              valueTone="warning"
+              isDisabled={isDisabled}
+              onPress={() => onEditSlot(kind, entry.slot)}
+            />
+          );
+        })}
+        <ListRow
+          icon={Plus}
+          tone="primary"
+          title="Add"
+          label={addLabel}
+          isDisabled={isDisabled || freeSlot === undefined}
+          onPress={() => freeSlot && onEditSlot(kind, freeSlot)}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 30,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

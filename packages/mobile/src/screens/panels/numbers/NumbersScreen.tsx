@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Banner, DiscardGuard, Screen } from '../../../components';
+import { useNumbers, useSaveNumbers } from '../../../hooks/useConfiguration';
+import { usePanelSave } from '../../../hooks/usePanelSave';
+import type { RootScreenProps } from '../../../navigation/types';
+import type { ContactKind, ContactNumber } from '../../../services/types';
+import { sortNumbers } from '../../../validation/numbers';
+import { ConnectionNotice } from '../ConnectionNotice';
+import { OwnerGate } from '../OwnerGate';
+import { SaveStatus } from '../SaveStatus';
+import { StoredListGate } from '../StoredListGate';
+import { useHeaderButton } from '../useHeaderButton';
+import { NumberList } from './NumberList';
+
+type Props = RootScreenProps<'Numbers'>;
+
+function NumberLists({
+  stored,
+  navigation,
+  route,
+}: Props & { stored: ContactNumber[] }): ReactElement {
+  // The editor screen returns the edited lists as `draft`.
+  const { panelId, draft } = route.params;
+  const numbers = draft ?? stored;
+  const { status, error, hasChanges, save } = usePanelSave({
+    flow: useSaveNumbers(panelId),
+    stored,
+    edited: numbers,
+    onSaved: () => navigation.setParams({ draft: undefined }),
+  });
+
+  useHeaderButton({
+    label: 'Save',
+    onPress: () => save(numbers),
+    isDisabled: !hasChanges,
+    isLoading: status === 'pending',
+  });
+
+  const listProps = {
+    numbers,
+    storedNumbers: stored,
+    isDisabled: status === 'pending',
+    onEditSlot: (kind: ContactKind, slot: number) =>
+      navigation.navigate('NumberEditor', { panelId, kind, slot, numbers }),
+  };
+
+  return (
+    <>
+      <SaveStatus status={status} error={error} onRetry={() => save(numbers)} />
+      <Screen>
+        <ConnectionNotice />
+        {hasChanges && status === 'idle' && (
+          <Banner
+            tone="warning"
+            message="Tap Save to send your changes to the panel."
+          />
+        )}
+        <Banner message="The panel answers calls and texts only from stored numbers." />
+        <NumberList kind="alarmCall" {...listProps} />
+        <NumberList kind="sms" {...listProps} />
+      </Screen>
+      <DiscardGuard hasChanges={hasChanges} />
+    </>
+  );
+}
+
+export function NumbersScreen(props: Props): ReactElement {
+  const { panelId } = props.route.params;
+  const query = useNumbers(panelId);
+  return (
+    <OwnerGate panelId={panelId}>
+      {() => (
+        <StoredListGate
+          panelId={panelId}
+          contents="stored numbers"
+          query={query}
+        >
+          {numbers => <NumberLists {...props} stored={sortNumbers(numbers)} />}
+        </StoredListGate>
+      )}
+    </OwnerGate>
+  );
+}
