@@ -16,5 +16,8 @@ export default defineConfig(({ mode }) => ({
     extensions,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { chunkSizeWarningLimit: 3000 },
+  build: {
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
 }));

@@ -27,7 +27,12 @@ export function AddPanelScreen({
   const [pairedPanelId, setPairedPanelId] = useState<string | null>(null);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(addPanelFormSchema),
-    defaultValues: { name: '', siteType: 'home', simNumber: '', password: '' },
+    defaultValues: {
+      name: '',
+      siteType: 'home' as const,
+      simNumber: '',
+      password: '',
+    },
   });
   const { isDirty } = formState;
 

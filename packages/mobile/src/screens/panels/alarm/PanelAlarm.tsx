@@ -16,7 +16,7 @@ import { usePanel } from '../../../hooks/usePanels';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getErrorMessage } from '../../../services/errors';
 import type { Notification, PanelEvent } from '../../../services/types';
-import { getProgressMessage } from '../arming/progressMessage';
+import { useProgressMessage } from '../arming/useProgressMessage';
 import { TextFallbackSheet } from '../arming/TextFallbackSheet';
 import { ConnectionNotice } from '../ConnectionNotice';
 import { AlertFacts, AlertLayout, AlertMessage } from './AlertLayout';
@@ -58,7 +58,7 @@ export function PanelAlarm({
   const { id, type, zone, zoneName, at } = notification;
   const presentation = EVENT_TYPES[type === 'tamper' ? 'tamper' : 'intrusion'];
   const panelName = panel?.name ?? notification.panelName ?? 'your panel';
-  const progressMessage = getProgressMessage(arming);
+  const progressMessage = useProgressMessage(arming);
   const error = arming.error ? getErrorMessage(arming.error) : dialerError;
 
   function disarmPanel(): void {

@@ -1,8 +1,8 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { Button, Sheet } from '../../../components';
+import type { Arming } from '../../../hooks/useArming';
 import { getErrorMessage, hasErrorCode } from '../../../services/errors';
-import type { Arming } from './progressMessage';
 
 interface Props {
   panelName: string;

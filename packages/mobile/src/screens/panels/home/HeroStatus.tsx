@@ -6,7 +6,7 @@ import { formatTimestamp } from '../../../formatting/time';
 import { useServerClock } from '../../../hooks/useConnection';
 import type { Panel } from '../../../services/types';
 import { onGradient, spacing } from '../../../theme';
-import { WAITING_MESSAGE } from '../arming/progressMessage';
+import { WAITING_MESSAGE } from '../arming/useProgressMessage';
 import { useSecondsLeft } from '../useSecondsLeft';
 
 function getCaption(panel: Panel, now: number): string {

@@ -13,7 +13,7 @@ import { useArming } from '../../../hooks/useArming';
 import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { gradients, radius, spacing } from '../../../theme';
-import { getProgressMessage } from '../arming/progressMessage';
+import { useProgressMessage } from '../arming/useProgressMessage';
 import { TextFallbackSheet } from '../arming/TextFallbackSheet';
 import { HeroStatus } from './HeroStatus';
 
@@ -21,7 +21,7 @@ export function PanelHero({ panel }: { panel: Panel }): ReactElement {
   const arming = useArming(panel.id);
   const { send, canArm, canDisarm, pendingType, error } = arming;
   const { label, tone } = PANEL_STATES[panel.state];
-  const progressMessage = getProgressMessage(arming);
+  const progressMessage = useProgressMessage(arming);
   useAnnouncement(`${panel.name}: ${label}`);
   useAnnouncement(progressMessage);
 
@@ -51,7 +51,13 @@ export function PanelHero({ panel }: { panel: Panel }): ReactElement {
           />
         </View>
       </View>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {error && (
+        <Banner
+          tone="danger"
+          message={getErrorMessage(error)}
+          action={{ label: 'Dismiss', onPress: arming.reset }}
+        />
+      )}
       <TextFallbackSheet panelName={panel.name} arming={arming} />
     </>
   );
