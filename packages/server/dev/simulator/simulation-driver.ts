@@ -7,8 +7,7 @@ import type { AdjustableClock } from './clocks.js';
 import type { Simulator } from './simulator.js';
 
 const MIN_SWEEP_INTERVAL_MS = 5_000;
-/** Bounds the sweeps of one `advanceTime` call, apart from panel deadlines. */
-const MAX_SWEEP_COUNT = 120;
+const DEFAULT_MAX_SWEEP_COUNT = 120;
 
 export class SimulationDriver {
   /** Connects the panels of `simulator` to `application`. */
@@ -41,12 +40,16 @@ export class SimulationDriver {
   /**
    * Advances in steps that end at each panel deadline, so a text never arrives
    * later than it would in real time. The server's sweep runs after each step.
+   * `maxSweepCount` bounds the steps that do not end at a panel deadline.
    */
-  async advanceTime(seconds: number): Promise<void> {
+  async advanceTime(
+    seconds: number,
+    maxSweepCount = DEFAULT_MAX_SWEEP_COUNT
+  ): Promise<void> {
     let remainingMs = Math.round(seconds * 1000);
     const sweepIntervalMs = Math.max(
       MIN_SWEEP_INTERVAL_MS,
-      Math.ceil(remainingMs / MAX_SWEEP_COUNT)
+      Math.ceil(remainingMs / maxSweepCount)
     );
     await this.waitUntilIdle();
     do {
