@@ -1,0 +1,58 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+const DATABASE_MISSING_CODE = '3D000';
+
+export class DatabaseUnavailableError extends Error {
+  constructor(databaseUrl: string, cause: unknown) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    super(
+      `Cannot use PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). Start PostgreSQL, or set DATABASE_URL to a running server.`,
+      { cause }
+    );
+  }
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+async function runStatement(url: string, statement: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+async function hasDatabase(databaseUrl: string): Promise<boolean> {
+  try {
+    await runStatement(databaseUrl, 'SELECT 1');
+    return true;
+  } catch (error) {
+    if ((error as pg.DatabaseError).code === DATABASE_MISSING_CODE)
+      return false;
+    throw error;
+  }
+}
+
+/** Returns true when it created the database. */
+export async function createDatabaseIfMissing(
+  databaseUrl: string
+): Promise<boolean> {
+  try {
+    if (await hasDatabase(databaseUrl)) return false;
+    const maintenanceUrl = new URL(databaseUrl);
+    maintenanceUrl.pathname = 'postgres';
+    const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+    await runStatement(maintenanceUrl.href, `CREATE DATABASE ${name}`);
+    return true;
+  } catch (error) {
+    throw new DatabaseUnavailableError(databaseUrl, error);
+  }
+}
