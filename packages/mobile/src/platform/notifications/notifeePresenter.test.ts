@@ -1,0 +1,168 @@
+import { readFileSync } from 'node:fs';
+import {
+  flushPromises,
+  INTRUSION,
+  setUpPhone,
+} from '../../../test/nativeModules';
+import type { Notification } from '../../services/types';
+import type { NotificationPresenter } from '../push/NotificationPresenter';
+import { CHANNEL_IDS } from './channels';
+
+const NOTIFEE_EVENT = 'app.notifee.notification-event';
+const DISMISSED_EVENT_TYPE = 0;
+const PRESS_EVENT_TYPE = 1;
+
+let phone: ReturnType<typeof setUpPhone>;
+let presenter: NotificationPresenter;
+
+function setUpPresenter(operatingSystem: 'android' | 'ios') {
+  phone = setUpPhone(operatingSystem);
+  presenter = jest.requireActual('./notifeePresenter').notifeePresenter;
+}
+
+/** Resolves to the options that reach Notifee's native module. */
+async function displayIntrusion(overrides: Partial<Notification> = {}) {
+  await presenter.display({ ...INTRUSION, ...overrides });
+  return phone.NotifeeApiModule.displayNotification.mock.lastCall[0];
+}
+
+describe('on Android', () => {
+  beforeEach(() => setUpPresenter('android'));
+
+  it('loops the sound of an intrusion on the alarm channel', async () => {
+    expect((await displayIntrusion()).android).toMatchObject({
+      channelId: 'alarms',
+      loopSound: true,
+    });
+  });
+
+  it('plays the sound of a test alarm once', async () => {
+    expect((await displayIntrusion({ type: 'test' })).android).toMatchObject({
+      channelId: 'alarms',
+      loopSound: false,
+    });
+  });
+
+  it('posts a power cut on the notice channel', async () => {
+    const { android } = await displayIntrusion({ type: 'powerLost' });
+    expect(android).toMatchObject({ channelId: 'notices', loopSound: false });
+  });
+
+  it('opens the app on a tap', async () => {
+    const { android } = await displayIntrusion();
+    expect(android.pressAction.launchActivity).toBe('default');
+  });
+
+  it('escapes HTML in a panel name', async () => {
+    const { title } = await displayIntrusion({ panelName: '<b>B&B' });
+    expect(title).toBe('Intrusion at &lt;b>B&amp;B');
+  });
+
+  it('resolves to false when the permission is denied', async () => {
+    phone.NotifeeApiModule.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: 0,
+    });
+    expect(await presenter.display(INTRUSION)).toBe(false);
+  });
+
+  it('resolves to false when the channel is blocked', async () => {
+    phone.NotifeeApiModule.isChannelBlocked.mockResolvedValue(true);
+    expect(await presenter.display(INTRUSION)).toBe(false);
+  });
+
+  it('dismisses a notification under the id that displayed it', async () => {
+    const { id } = await displayIntrusion();
+    await presenter.dismiss(INTRUSION.id);
+    const { lastCall } =
+      phone.NotifeeApiModule.cancelAllNotificationsWithIds.mock;
+    expect(lastCall[0]).toEqual([id]);
+  });
+
+  it('uses the channel ids that the native project creates', () => {
+    const source = readFileSync(
+      'android/app/src/main/java/com/wardline/app/NotificationChannels.kt',
+      'utf8'
+    );
+    const nativeIds = [...source.matchAll(/_CHANNEL_ID = "(\w+)"/g)].map(
+      match => match[1]
+    );
+    expect(nativeIds).toEqual(Object.values(CHANNEL_IDS));
+  });
+});
+
+describe('on iOS', () => {
+  beforeEach(() => setUpPresenter('ios'));
+
+  it('makes an intrusion time-sensitive, with the siren', async () => {
+    expect((await displayIntrusion()).ios).toMatchObject({
+      interruptionLevel: 'timeSensitive',
+      sound: 'alarm.wav',
+    });
+  });
+
+  it('leaves a panel name unescaped', async () => {
+    const { title } = await displayIntrusion({ panelName: 'B&B' });
+    expect(title).toBe('Intrusion at B&B');
+  });
+});
+
+describe('taps', () => {
+  let handler: jest.Mock;
+  let pressEvent: { type: number; detail: object };
+
+  beforeEach(async () => {
+    setUpPresenter('android');
+    handler = jest.fn();
+    const notification = await displayIntrusion();
+    pressEvent = { type: PRESS_EVENT_TYPE, detail: { notification } };
+  });
+
+  async function launchFromTap() {
+    phone.NotifeeApiModule.getInitialNotification.mockResolvedValue(
+      pressEvent.detail
+    );
+    presenter.setPressHandler(handler);
+    await flushPromises();
+  }
+
+  it('reports a tap in the foreground', () => {
+    presenter.setPressHandler(handler);
+    phone.emitNativeEvent(NOTIFEE_EVENT, pressEvent);
+    expect(handler.mock.calls).toEqual([[INTRUSION]]);
+  });
+
+  it('reports a tap in the background', async () => {
+    presenter.setPressHandler(handler);
+    await phone.runHeadlessTask(NOTIFEE_EVENT, pressEvent);
+    expect(handler.mock.calls).toEqual([[INTRUSION]]);
+  });
+
+  it('reports the tap that launched the app', async () => {
+    await launchFromTap();
+    expect(handler.mock.calls).toEqual([[INTRUSION]]);
+  });
+
+  it('reports a launch tap once when its event also arrives', async () => {
+    await launchFromTap();
+    await phone.runHeadlessTask(NOTIFEE_EVENT, pressEvent);
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a dismissal', () => {
+    presenter.setPressHandler(handler);
+    phone.emitNativeEvent(NOTIFEE_EVENT, {
+      ...pressEvent,
+      type: DISMISSED_EVENT_TYPE,
+    });
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('ignores a tap on the connection notification', () => {
+    presenter.setPressHandler(handler);
+    phone.emitNativeEvent(NOTIFEE_EVENT, {
+      type: PRESS_EVENT_TYPE,
+      detail: { notification: { id: 'connection', data: {} } },
+    });
+    expect(handler).not.toHaveBeenCalled();
+  });
+});
