@@ -1,0 +1,48 @@
+import {
+  Catch,
+  HttpException,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { isDatabaseUnavailable } from '../database/errors.js';
+import { Logger } from '../logging/logger.js';
+import { ApiError, createValidationError } from './api-error.js';
+import { MAX_BODY_BYTES } from './http.js';
+
+/** Replaces the framework's messages, which can quote the body or the URL. */
+function mapClientStatus(status: number): ApiError {
+  if (status === 404) return new ApiError('notFound', 'No such route');
+  if (status === 413) {
+    return new ApiError(
+      'payloadTooLarge',
+      `The request body exceeds ${MAX_BODY_BYTES} bytes`
+    );
+  }
+  return createValidationError('body', 'must be well-formed application/json');
+}
+
+function mapError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HttpException && error.getStatus() < 500)
+    return mapClientStatus(error.getStatus());
+  if (isDatabaseUnavailable(error))
+    return new ApiError('serviceUnavailable', 'The database is unavailable');
+  return new ApiError('internalError', 'Internal server error');
+}
+
+/** Answers every error as `{ code, message, field? }`. */
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  constructor(private readonly logger: Logger) {}
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const { status, code, message, field } = mapError(error);
+    if (status >= 500) this.logger.error({ error }, 'Request failed');
+    void host
+      .switchToHttp()
+      .getResponse<FastifyReply>()
+      .status(status)
+      .send({ code, message, field });
+  }
+}

@@ -1,0 +1,69 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { eq, sql } from 'drizzle-orm';
+import { Clock } from '../clock/clock.js';
+import { CONFIG, type Config } from '../config/config.js';
+import { getOnlyRow, type Transaction } from '../database/database.js';
+import { panels, role, type PanelRow } from '../database/schema/index.js';
+import { getUserRoom, Publisher } from '../push/publisher.js';
+import type { ServerEvents } from '../push/push.dto.js';
+import { mapPanel, panelViewColumns, type PanelView } from './panel-view.js';
+
+export type PanelChanges = Partial<Omit<PanelRow, 'id' | 'revision'>>;
+
+/** Every change that a phone can see goes through here. Callers hold the panel's lock. */
+@Injectable()
+export class PanelWriter {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly clock: Clock,
+    private readonly publisher: Publisher
+  ) {}
+
+  /** Call it after any change of the panel's members or of its command in flight, too. */
+  async updatePanel(
+    transaction: Transaction,
+    panelId: string,
+    changes: PanelChanges = {}
+  ): Promise<PanelView> {
+    const panel = getOnlyRow(
+      await transaction.queries
+        .update(panels)
+        .set({ ...changes, revision: sql`${panels.revision} + 1` })
+        .where(eq(panels.id, panelId))
+        .returning(panelViewColumns)
+    );
+    this.publishPanel(transaction, panel);
+    return panel;
+  }
+
+  /** Tells the members' phones to fetch `resource` again. */
+  invalidateResource(
+    transaction: Transaction,
+    panel: PanelView,
+    resource: ServerEvents['panel.invalidated']['resource']
+  ): void {
+    this.publisher.publish(
+      transaction,
+      panel.members.map(({ userId }) => getUserRoom(userId)),
+      'panel.invalidated',
+      { panelId: panel.id, resource }
+    );
+  }
+
+  private publishPanel(transaction: Transaction, panel: PanelView): void {
+    const serverTime = this.clock.getTime().toISOString();
+    for (const memberRole of role.enumValues) {
+      const rooms = panel.members
+        .filter(member => member.role === memberRole)
+        .map(({ userId }) => getUserRoom(userId));
+      this.publisher.publish(transaction, rooms, 'panel.changed', {
+        panel: mapPanel(
+          panel,
+          memberRole,
+          this.config.FIRMWARE_AVAILABLE_VERSION
+        ),
+        serverTime,
+      });
+    }
+  }
+}

@@ -1,0 +1,119 @@
+// Carries messages between server instances with PostgreSQL's LISTEN and NOTIFY.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import { CONFIG, type Config } from '../config/config.js';
+import { CONNECTION_OPTIONS, Database } from '../database/database.js';
+import { Logger } from '../logging/logger.js';
+
+const CHANNEL_NAME = 'wardline';
+const RETRY_DELAY_MS = 1000;
+/** A NOTIFY payload must be shorter than 8000 bytes. */
+const CHUNK_PATTERN = /.{1,7900}/g;
+
+export interface ClusterListener<Message> {
+  onMessages(messages: Message[]): void;
+  /** Messages that were sent while the connection was down are lost. */
+  onReconnect(): void;
+}
+
+@Injectable()
+export class ClusterChannel<Message> implements OnApplicationShutdown {
+  private readonly instanceId = randomUUID();
+  private queuedMessages: Message[] = [];
+  private isSending = false;
+  private isClosed = false;
+  private listeningClient?: pg.Client;
+
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly logger: Logger
+  ) {}
+
+  /** Sends `message` to the other instances, in order. Retries until shutdown. */
+  sendMessage(message: Message): void {
+    this.queuedMessages.push(message);
+    if (this.isSending) return;
+    this.isSending = true;
+    setImmediate(() => void this.sendQueuedMessages());
+  }
+
+  /** Resolves after the first connection attempt, and reconnects until shutdown. */
+  async listen(
+    listener: ClusterListener<Message>,
+    isReconnect = false
+  ): Promise<void> {
+    if (this.isClosed) return;
+    const client = new pg.Client({
+      ...CONNECTION_OPTIONS,
+      connectionString: this.config.DATABASE_URL,
+    });
+    this.listeningClient = client;
+    client.on('notification', this.createReceiver(listener));
+    client.on('error', error =>
+      this.logger.warn({ error }, 'Cluster channel connection lost')
+    );
+    client.once('end', () =>
+      setTimeout(() => void this.listen(listener, true), RETRY_DELAY_MS).unref()
+    );
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL_NAME}`);
+      if (isReconnect) listener.onReconnect();
+    } catch (error) {
+      this.logger.warn({ error }, 'Cluster channel cannot listen');
+      await client.end();
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    this.isClosed = true;
+    await this.listeningClient?.end();
+  }
+
+  private async sendQueuedMessages(): Promise<void> {
+    while (this.queuedMessages.length > 0 && !this.isClosed) {
+      const batch = this.queuedMessages;
+      this.queuedMessages = [];
+      try {
+        await this.sendBatch(batch);
+      } catch (error) {
+        this.logger.warn({ error }, 'Cluster channel cannot send');
+        this.queuedMessages = [...batch, ...this.queuedMessages];
+        await delay(RETRY_DELAY_MS, undefined, { ref: false });
+      }
+    }
+    this.isSending = false;
+  }
+
+  /** One statement sends every chunk, so listeners receive them consecutively. */
+  private async sendBatch(batch: Message[]): Promise<void> {
+    const encodedBatch = Buffer.from(JSON.stringify(batch)).toString('base64');
+    const payloads = (encodedBatch.match(CHUNK_PATTERN) ?? []).map(
+      (chunk, index, chunks) =>
+        `${this.instanceId} ${chunks.length - 1 - index} ${chunk}`
+    );
+    await this.database.queries.execute(
+      sql`select pg_notify(${CHANNEL_NAME}, unnest(${sql.param(payloads)}::text[]))`
+    );
+  }
+
+  private createReceiver(
+    listener: ClusterListener<Message>
+  ): (notification: pg.Notification) => void {
+    let encodedBatch = '';
+    return ({ payload = '' }) => {
+      const [senderId, remainingChunkCount, chunk] = payload.split(' ');
+      if (senderId === this.instanceId || chunk === undefined) return;
+      encodedBatch += chunk;
+      if (remainingChunkCount !== '0') return;
+
+      const json = Buffer.from(encodedBatch, 'base64').toString();
+      encodedBatch = '';
+      listener.onMessages(JSON.parse(json) as Message[]);
+    };
+  }
+}

@@ -1,0 +1,198 @@
+// Durable notifications: a delivery row per phone, kept until that phone acknowledges it.
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import type { TestAlarm } from '../account/account.dto.js';
+import type { Caller } from '../auth/sessions.service.js';
+import {
+  addSeconds,
+  Clock,
+  SECONDS_PER_DAY,
+  SECONDS_PER_MINUTE,
+} from '../clock/clock.js';
+import {
+  cacheStatement,
+  Database,
+  type Transaction,
+} from '../database/database.js';
+import { isAnyOf } from '../database/operators.js';
+import {
+  deliveries,
+  escalations,
+  memberships,
+  sessions,
+  type EventRow,
+  type PanelRow,
+  type Role,
+} from '../database/schema/index.js';
+import type { PanelMember } from '../panels/panel-view.js';
+import { RateLimiter, type RateLimit } from '../rate-limits/rate-limiter.js';
+import { getSessionRoom, getUserRoom, Publisher } from './publisher.js';
+import {
+  NOTIFIED_EVENT_TYPES,
+  type Acknowledgement,
+  type Notification,
+} from './push.dto.js';
+
+export const DELIVERY_LIFETIME_SEC = SECONDS_PER_DAY;
+const ESCALATION_DELAY_SEC = 30;
+
+/** For each notified event type, the roles that get an email when no phone acknowledges. */
+const ESCALATED_ROLES: Record<(typeof NOTIFIED_EVENT_TYPES)[number], Role[]> = {
+  intrusion: ['owner', 'member'],
+  tamper: ['owner', 'member'],
+  lowBackup: ['owner'],
+  offline: ['owner'],
+  powerLost: [],
+};
+
+const TEST_ALARM_LIMIT: RateLimit = {
+  name: 'test alarms per user',
+  maxCount: 20,
+  windowSec: 15 * SECONDS_PER_MINUTE,
+};
+
+const insertDeliveries = cacheStatement(queries =>
+  queries
+    .insert(deliveries)
+    .select(
+      sql`select ${sessions.id}, ${sql.placeholder('id')}::uuid, ${memberships.panelId},
+        ${sql.placeholder('notification')}::jsonb, ${sql.placeholder('now')}::timestamptz
+      from ${memberships} join ${sessions} using (user_id)
+      where ${memberships.panelId} = ${sql.placeholder('panelId')}`
+    )
+    .prepare('insert_deliveries')
+);
+
+const insertEscalations = cacheStatement(queries =>
+  queries
+    .insert(escalations)
+    .select(
+      sql`select ${memberships.userId}, ${sql.placeholder('id')}::uuid, ${memberships.panelId},
+        ${sql.placeholder('notification')}::jsonb, 0,
+        ${sql.placeholder('now')}::timestamptz, ${sql.placeholder('dueAt')}::timestamptz
+      from ${memberships}
+      where ${memberships.panelId} = ${sql.placeholder('panelId')}
+        and ${memberships.role} = any(${sql.placeholder('roles')})`
+    )
+    .prepare('insert_escalations')
+);
+
+@Injectable()
+export class NotificationsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly publisher: Publisher,
+    private readonly rateLimiter: RateLimiter
+  ) {}
+
+  /** Does nothing for an event type that is not notified. */
+  async notifyMembers(
+    transaction: Transaction,
+    panel: PanelRow & { members: PanelMember[] },
+    event: EventRow
+  ): Promise<void> {
+    const type = NOTIFIED_EVENT_TYPES.find(type => type === event.type);
+    if (!type) return;
+
+    const notification: Notification = {
+      id: event.id,
+      type,
+      panelId: panel.id,
+      panelName: panel.name,
+      zone: event.zone,
+      zoneName:
+        panel.zones.find(({ zone }) => zone === event.zone)?.name ?? null,
+      at: event.at.toISOString(),
+      timezone: panel.timezone,
+    };
+    const now = this.clock.getTime();
+    const parameters = {
+      id: event.id,
+      panelId: panel.id,
+      notification,
+      now,
+      dueAt: addSeconds(now, ESCALATION_DELAY_SEC),
+      roles: ESCALATED_ROLES[type],
+    };
+    await insertDeliveries(transaction.queries).execute(parameters);
+    await insertEscalations(transaction.queries).execute(parameters);
+
+    const rooms = panel.members.map(({ userId }) => getUserRoom(userId));
+    this.publisher.publish(transaction, rooms, 'notification', notification);
+  }
+
+  /** Delivers to the caller's phone only, with no event and no escalation. */
+  async sendTestAlarm({ userId, sessionId }: Caller): Promise<TestAlarm> {
+    const now = this.clock.getTime();
+    const notification: Notification = {
+      id: randomUUID(),
+      type: 'test',
+      panelId: null,
+      panelName: null,
+      zone: null,
+      zoneName: null,
+      at: now.toISOString(),
+      timezone: null,
+    };
+    await this.database.runTransaction(async transaction => {
+      const { queries } = transaction;
+      await this.rateLimiter.countHit(queries, TEST_ALARM_LIMIT, userId);
+      await queries.insert(deliveries).values({
+        sessionId,
+        notificationId: notification.id,
+        notification,
+        createdAt: now,
+      });
+      const rooms = [getSessionRoom(sessionId)];
+      this.publisher.publish(transaction, rooms, 'notification', notification);
+    });
+    return { notificationId: notification.id };
+  }
+
+  /** Returns the unacknowledged deliveries of `sessionIds`, oldest first. */
+  listDeliveries(
+    sessionIds: string[],
+    minimumAgeSec: number
+  ): Promise<{ sessionId: string; notification: Notification }[]> {
+    const now = this.clock.getTime();
+    return this.database.queries
+      .select()
+      .from(deliveries)
+      .where(
+        and(
+          isAnyOf(deliveries.sessionId, sessionIds),
+          lte(deliveries.createdAt, addSeconds(now, -minimumAgeSec)),
+          gt(deliveries.createdAt, addSeconds(now, -DELIVERY_LIFETIME_SEC))
+        )
+      )
+      .orderBy(deliveries.createdAt);
+  }
+
+  async acknowledgeNotification(
+    { userId, sessionId }: Caller,
+    { id, displayed }: Acknowledgement
+  ): Promise<void> {
+    const { queries } = this.database;
+    // The escalation goes first: if the second statement is lost, the phone is asked again.
+    if (displayed) {
+      await queries
+        .delete(escalations)
+        .where(
+          and(
+            eq(escalations.userId, userId),
+            eq(escalations.notificationId, id)
+          )
+        );
+    }
+    await queries
+      .delete(deliveries)
+      .where(
+        and(
+          eq(deliveries.sessionId, sessionId),
+          eq(deliveries.notificationId, id)
+        )
+      );
+  }
+}

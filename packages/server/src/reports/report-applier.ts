@@ -1,0 +1,134 @@
+// Applies one verified report to its locked panel, in the caller's transaction.
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { Clock } from '../clock/clock.js';
+import { CommandLifecycle } from '../commands/command-lifecycle.js';
+import { SignedTextSender } from '../commands/signed-text-sender.js';
+import { CONFIG, type Config } from '../config/config.js';
+import { storeConfiguration } from '../configuration/configuration-writer.js';
+import type { Queries, Transaction } from '../database/database.js';
+import {
+  commands,
+  type CommandRow,
+  type PanelRow,
+} from '../database/schema/index.js';
+import { EventWriter } from '../events/event-writer.js';
+import { PanelWriter, type PanelChanges } from '../panels/panel-writer.js';
+import type { Report } from '../protocol/index.js';
+import {
+  getNextPollTime,
+  getUpgradeProgress,
+} from '../supervision/deadlines.js';
+import { listSkippedSequences, recordSequence } from './sequences.js';
+
+/** Ignores a command of another panel: a panel can answer only its own. */
+async function findAnsweredCommand(
+  queries: Queries,
+  panel: PanelRow,
+  { reply }: Report
+): Promise<CommandRow | undefined> {
+  if (!reply) return undefined;
+  const [command] = await queries
+    .select()
+    .from(commands)
+    .where(
+      and(eq(commands.id, reply.commandId), eq(commands.panelId, panel.id))
+    );
+  // Only a reply under the offered key resolves a pairing.
+  return command?.type === 'pair' ? undefined : command;
+}
+
+@Injectable()
+export class ReportApplier {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly clock: Clock,
+    private readonly lifecycle: CommandLifecycle,
+    private readonly panelWriter: PanelWriter,
+    private readonly eventWriter: EventWriter,
+    private readonly sender: SignedTextSender
+  ) {}
+
+  async applyReport(
+    transaction: Transaction,
+    panel: PanelRow,
+    report: Report
+  ): Promise<void> {
+    const { queries } = transaction;
+    const { sequence, at, reply, event } = report;
+    if (!(await recordSequence(queries, panel, sequence))) return;
+
+    const command = await findAnsweredCommand(queries, panel, report);
+    const error = reply?.error ?? null;
+    const resolvedCommand =
+      command &&
+      (await this.lifecycle.resolveCommand(transaction, command.id, {
+        status: error ? 'failed' : 'acked',
+        error,
+      }));
+    // Also set after a timeout: the panel has applied the command all the same.
+    const appliedCommand = error ? undefined : command;
+
+    const payload = appliedCommand?.payload ?? {};
+    const configuration = await storeConfiguration(
+      queries,
+      panel,
+      report,
+      payload
+    );
+    const view = await this.panelWriter.updatePanel(transaction, panel.id, {
+      ...configuration,
+      ...this.getSnapshotChanges(
+        { ...panel, ...configuration },
+        report,
+        appliedCommand
+      ),
+    });
+
+    if (event)
+      await this.eventWriter.insertEvent(transaction, view, {
+        ...event,
+        at,
+        sequence,
+      });
+    if (configuration.numbersSequence)
+      this.panelWriter.invalidateResource(transaction, view, 'numbers');
+    if (configuration.schedulesSequence)
+      this.panelWriter.invalidateResource(transaction, view, 'schedules');
+    if (resolvedCommand)
+      this.lifecycle.publishCommand(transaction, resolvedCommand);
+
+    const sequences = listSkippedSequences(panel.snapshotSequence, sequence);
+    if (sequences.length > 0)
+      this.sender.sendAfterCommit(transaction, panel, {
+        type: 'resend',
+        sequences,
+      });
+  }
+
+  /** Returns no changes for a report that is older than the stored snapshot. */
+  private getSnapshotChanges(
+    panel: PanelRow,
+    { sequence, at, snapshot }: Report,
+    appliedCommand: CommandRow | undefined
+  ): PanelChanges {
+    if (sequence < panel.snapshotSequence) return {};
+    const now = this.clock.getTime();
+    const hasUpgradeProgress =
+      snapshot.firmwareStatus !== panel.firmwareStatus ||
+      appliedCommand?.type === 'firmware';
+    return {
+      ...snapshot,
+      ...(hasUpgradeProgress &&
+        getUpgradeProgress(snapshot.firmwareStatus, now)),
+      snapshotSequence: sequence,
+      lastSeenAt: at < now ? at : now,
+      pollDeadlineAt: null,
+      nextPollAt: getNextPollTime(
+        { ...panel, ...snapshot },
+        now,
+        this.config.STATUS_POLL_INTERVAL_MIN
+      ),
+    };
+  }
+}

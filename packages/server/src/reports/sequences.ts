@@ -1,0 +1,61 @@
+// Tracks which reports of a pairing have arrived.
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { cacheStatement, type Queries } from '../database/database.js';
+import { reports, type PanelRow } from '../database/schema/index.js';
+import { RETAINED_REPORT_COUNT } from '../protocol/index.js';
+
+const insertSequence = cacheStatement(queries =>
+  queries
+    .insert(reports)
+    .values({
+      panelId: sql.placeholder('panelId'),
+      pairingId: sql.placeholder('pairingId'),
+      sequence: sql.placeholder('sequence'),
+    })
+    .onConflictDoNothing()
+    .prepare('insert_sequence')
+);
+
+/** Returns false when the report with `sequence` has arrived before. */
+export async function recordSequence(
+  queries: Queries,
+  { id: panelId, pairingId }: PanelRow,
+  sequence: number
+): Promise<boolean> {
+  const { rowCount } = await insertSequence(queries).execute({
+    panelId,
+    pairingId,
+    sequence,
+  });
+  return rowCount === 1;
+}
+
+/** Returns the sequences after `previous` and before `latest` that the panel still retains. */
+export function listSkippedSequences(
+  previous: number,
+  latest: number
+): number[] {
+  const first = Math.max(previous, latest - RETAINED_REPORT_COUNT) + 1;
+  return Array.from({ length: latest - first }, (_, index) => first + index);
+}
+
+export async function findMissingSequences(
+  queries: Queries,
+  panel: PanelRow
+): Promise<number[]> {
+  const latest = panel.snapshotSequence;
+  const rows = await queries
+    .select({ sequence: reports.sequence })
+    .from(reports)
+    .where(
+      and(
+        eq(reports.panelId, panel.id),
+        eq(reports.pairingId, panel.pairingId),
+        gt(reports.sequence, latest - RETAINED_REPORT_COUNT)
+      )
+    );
+  const received = new Set(rows.map(({ sequence }) => sequence));
+  return listSkippedSequences(0, latest).filter(
+    sequence => !received.has(sequence)
+  );
+}
