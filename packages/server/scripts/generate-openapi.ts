@@ -45,4 +45,4 @@ for (const id of ['ServerEvents', 'Notification']) {
   Object.assign(document.components?.schemas ?? {}, { [id]: schema });
 }
 
-await writeFile('openapi.json', JSON.stringify(document, null, 2));
+await writeFile('openapi.json', `${JSON.stringify(document, null, 2)}\n`);
