@@ -16,7 +16,9 @@ export function PreviewLayout({ consoleUrl, children }: Props): ReactElement {
       <div className="phone">
         <main className="phone-screen">{children}</main>
       </div>
-      {isWide && <iframe title="Dev console" src={consoleUrl} />}
+      {isWide && (
+        <iframe title="Dev console" src={consoleUrl} allow="clipboard-write" />
+      )}
     </div>
   );
 }

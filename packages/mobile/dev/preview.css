@@ -9,7 +9,7 @@ body {
 
 /* The closest installed match for a phone's system font. */
 #preview * {
-  font-family: -apple-system, Inter, Roboto, system-ui, sans-serif;
+  font-family: -apple-system, Inter, Roboto, system-ui, sans-serif !important;
 }
 
 .layout {

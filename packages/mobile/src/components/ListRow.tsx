@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   // The value wraps below the title when both do not fit on one line.
   texts: {

@@ -12,10 +12,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { IconCircle } from './IconCircle';
@@ -23,7 +20,8 @@ import { RegisterSheetContext } from './SheetHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const BACKDROP_OPACITY = 0.5;
+const FADE_IN = FadeIn.duration(200);
+const FADE_OUT = FadeOut.duration(150);
 
 interface ContentProps extends PropsWithChildren {
   onClose: () => void;
@@ -44,12 +42,6 @@ function SheetContent({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(RegisterSheetContext);
-  // -1 when closed, 0 when fully open.
-  const snapIndex = useSharedValue(-1);
-  const backdropStyle = useAnimatedStyle(
-    () => ({ opacity: Math.min(snapIndex.get() + 1, 1) * BACKDROP_OPACITY }),
-    [snapIndex]
-  );
 
   useAnnouncement(title);
   useEffect(() => registerSheet(), [registerSheet]);
@@ -69,25 +61,20 @@ function SheetContent({
   }, [onClose]);
 
   return (
-    <View
+    <Animated.View
+      entering={FADE_IN}
+      exiting={FADE_OUT}
       role="dialog"
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor: colors.backdrop },
-          backdropStyle,
-        ]}
-      />
       <Pressable
         role="button"
         aria-label="Dismiss"
         onPress={() => onClose()}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <BottomSheet
         // By default the sheet is one slider, which hides its controls from
@@ -95,7 +82,6 @@ function SheetContent({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={snapIndex}
         enablePanDownToClose
         onClose={onClose}
         topInset={insets.top + spacing.sm}
@@ -127,7 +113,7 @@ function SheetContent({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AddPanelScreen } from '../screens/panels/AddPanelScreen';
 import { AlarmAlertScreen } from '../screens/panels/AlarmAlertScreen';
@@ -27,7 +28,7 @@ export function RootNavigator({ isSignedIn }: Props): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{
-        headerBackButtonDisplayMode: 'minimal',
+        headerBackButtonDisplayMode: Platform.select({ ios: 'minimal' }),
         headerShadowVisible: false,
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: tones.primary.foreground,

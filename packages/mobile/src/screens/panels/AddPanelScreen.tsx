@@ -75,7 +75,7 @@ export function AddPanelScreen({
           control={control}
           name="name"
           label="Name"
-          placeholder="Corner shop"
+          placeholder="Such as Corner shop"
           autoComplete="off"
           returnKeyType="next"
           submitBehavior="submit"
@@ -100,8 +100,7 @@ export function AddPanelScreen({
           control={control}
           name="simNumber"
           label="SIM number"
-          placeholder="+44 7700 900123"
-          hint="The phone number of the SIM card in the panel, with its country code."
+          hint="The number of the SIM card in the panel, starting with + and its country code."
           keyboardType="phone-pad"
           autoComplete="off"
           returnKeyType="next"
@@ -112,7 +111,7 @@ export function AddPanelScreen({
           control={control}
           name="password"
           label="Panel password"
-          hint="The 4 to 6 digits that you use on the keypad. It is stored only on this phone."
+          hint="The 4 to 6 digits that you use on its keypad. Stored only on this phone."
           secureTextEntry
           keyboardType="number-pad"
           autoComplete="off"

@@ -10,7 +10,7 @@ import {
   useAnnouncement,
 } from '../../../components';
 import type { Presentation } from '../../../formatting/states';
-import { gradients, onGradient, radius, spacing } from '../../../theme';
+import { gradients, onGradient, spacing } from '../../../theme';
 import { AlertBeacon } from './AlertBeacon';
 
 interface Props extends PropsWithChildren {
@@ -65,36 +65,6 @@ export function AlertLayout({
   );
 }
 
-interface FactsProps {
-  facts: { label: string; value: string }[];
-}
-
-export function AlertFacts({ facts }: FactsProps): ReactElement {
-  return (
-    <View style={styles.facts}>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
-          <Text variant="caption" color="onGradientSecondary" isCentered>
-            {label}
-          </Text>
-          <Text variant="title" color="onGradient" isCentered>
-            {value}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function AlertMessage({ message }: { message: string }): ReactElement {
-  useAnnouncement(message);
-  return (
-    <Text variant="bodyStrong" color="onGradient" role="status" isCentered>
-      {message}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
@@ -113,15 +83,6 @@ const styles = StyleSheet.create({
   },
   titles: { gap: spacing.xs },
   title: { fontSize: 36, lineHeight: 42 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fact: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
-    padding: spacing.md,
-    borderRadius: radius.button,
-    backgroundColor: onGradient.inset,
-  },
   actions: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

@@ -19,13 +19,14 @@ import type { Notification, PanelEvent } from '../../../services/types';
 import { useProgressMessage } from '../arming/useProgressMessage';
 import { TextFallbackSheet } from '../arming/TextFallbackSheet';
 import { ConnectionNotice } from '../ConnectionNotice';
-import { AlertFacts, AlertLayout, AlertMessage } from './AlertLayout';
+import { AlertFacts, AlertMessage, AlertOutcome } from './AlertDetails';
+import { AlertLayout } from './AlertLayout';
 import { useAlarmOutcome } from './useAlarmOutcome';
 
 /** "Disarmed by Sam at 02:16" or "Disarmed at 02:16 · Keypad". */
 function formatDisarm(event: PanelEvent | undefined, now: number): string {
   if (event === undefined) {
-    return 'The panel is disarmed.';
+    return 'Now disarmed';
   }
   return joinDetails([
     `${formatEventTitle(event)} at ${formatTimestamp(event.at, now)}`,
@@ -45,7 +46,7 @@ export function PanelAlarm({
   onClose,
 }: Props): ReactElement {
   const { links, push } = usePlatform();
-  const now = useServerClock()();
+  const getServerTime = useServerClock();
   const { data: panel } = usePanel(panelId);
   const arming = useArming(panelId);
   const { isDisarmed, disarmEvent } = useAlarmOutcome(
@@ -56,6 +57,7 @@ export function PanelAlarm({
   const [dialerError, setDialerError] = useState<string | null>(null);
 
   const { id, type, zone, zoneName, at } = notification;
+  const now = getServerTime();
   const presentation = EVENT_TYPES[type === 'tamper' ? 'tamper' : 'intrusion'];
   const panelName = panel?.name ?? notification.panelName ?? 'your panel';
   const progressMessage = useProgressMessage(arming);
@@ -112,7 +114,7 @@ export function PanelAlarm({
       }
     >
       {(isDisarmed || disarmEvent) && (
-        <AlertMessage message={formatDisarm(disarmEvent, now)} />
+        <AlertOutcome message={formatDisarm(disarmEvent, now)} />
       )}
       {panel === null && (
         <AlertMessage message="This panel is no longer in your list." />

@@ -2,7 +2,8 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components';
 import { formatTime } from '../../../formatting/time';
-import { AlertFacts, AlertLayout, AlertMessage } from './AlertLayout';
+import { AlertFacts, AlertMessage } from './AlertDetails';
+import { AlertLayout } from './AlertLayout';
 
 interface Props {
   at: string;

@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Cpu from 'lucide-react-native/icons/cpu';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { formatBackupLeft, POWER_ICONS } from '../../../formatting/power';
 import type { Panel } from '../../../services/types';
 import { spacing, useTheme } from '../../../theme';
+
+const MIN_TILE_WIDTH = 130;
 
 interface TileProps {
   icon: LucideIcon;
@@ -21,10 +23,14 @@ function Tile({
   isWarning = false,
 }: TileProps): ReactElement {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible style={styles.tile}>
+    <Card
+      accessible
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
       <Icon
-        size={22}
+        size={20}
         color={isWarning ? tones.warning.foreground : colors.secondaryText}
       />
       <View style={styles.texts}>
@@ -47,9 +53,7 @@ export function StatusTiles({ panel }: { panel: Panel }): ReactElement {
         icon={POWER_ICONS[panel.powerSource]}
         title={isOnBackup ? 'On backup' : 'Mains power'}
         detail={
-          isOnBackup
-            ? (formatBackupLeft(panel) ?? 'Battery')
-            : 'Backup up to 10 h'
+          isOnBackup ? (formatBackupLeft(panel) ?? 'Battery') : 'Backup 10 h'
         }
         isWarning={isOnBackup}
       />
@@ -62,12 +66,12 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
     flexGrow: 1,
-    minWidth: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     padding: spacing.md,
+    paddingRight: spacing.xs,
   },
   texts: { flexShrink: 1 },
-  title: { fontSize: 15, lineHeight: 20 },
+  title: { fontSize: 14, lineHeight: 19 },
 });

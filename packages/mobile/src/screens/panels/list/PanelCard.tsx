@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, StateBadge, Text, Touchable } from '../../../components';
 import { formatPowerSource, POWER_ICONS } from '../../../formatting/power';
 import { PANEL_STATES, SITE_TYPES } from '../../../formatting/states';
@@ -10,6 +10,8 @@ import type { Panel } from '../../../services/types';
 import { radius, spacing, useTheme } from '../../../theme';
 
 const LAST_SEEN_REFRESH_MS = 30_000;
+// With less room than this for the name, the badge moves below it.
+const MIN_NAME_WIDTH = 84;
 
 interface Props {
   panel: Panel;
@@ -21,6 +23,7 @@ export const PanelCard = memo(function PanelCard({
   onPress,
 }: Props): ReactElement {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const now = useServerTime(LAST_SEEN_REFRESH_MS);
   const { label: siteLabel, icon: SiteIcon } = SITE_TYPES[panel.siteType];
   const PowerIcon = POWER_ICONS[panel.powerSource];
@@ -44,7 +47,9 @@ export const PanelCard = memo(function PanelCard({
             <SiteIcon size={22} color={colors.text} />
           </View>
           <View style={[styles.wrappingRow, styles.identity]}>
-            <View style={styles.titles}>
+            <View
+              style={[styles.titles, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+            >
               <Text variant="headline">{panel.name}</Text>
               <Text variant="caption" color="secondary">
                 {site}
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   identity: { flex: 1 },
-  titles: { flexGrow: 1, flexBasis: 88 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   details: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
   power: {
     maxWidth: '100%',
