@@ -1,5 +1,5 @@
 // The mobile network behind Kannel's fake SMSC. A line is `<from> <to> text
-// <body>`, or `<from> <to> udh <header> <body>` for one part of a long text.
+// <body>`. A part of a long text has a user data header (udh) before its body.
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
@@ -51,7 +51,7 @@ export class FakeSmscClient {
     for (const [index, part] of parts.entries()) {
       const header = Buffer.from([5, 0, 3, reference, parts.length, index + 1]);
       this.socket.write(
-        `${from} ${to} udh ${encodeBytes(header)} ${encodeBytes(Buffer.from(part))}\n`
+        `${from} ${to} udh-text ${encodeBytes(header)} ${part}\n`
       );
     }
   }

@@ -106,7 +106,7 @@ export class KannelGateway {
     await writeFile(join(directory, 'kannel.conf'), configuration);
     await writeFile(
       join(directory, 'smsc.conf'),
-      `group = smsc\nsmsc = fake\nour-host = 127.0.0.1\nport = ${ports.smsc}\n`
+      `group = smsc\nsmsc = fake\nsmsc-id = fake\nour-host = 127.0.0.1\nport = ${ports.smsc}\n`
     );
   }
 }

@@ -1,5 +1,5 @@
 // The production build, real Kannel and simulated panels on its fake SMSC.
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   createPanelState,
   SimulatedPanel,
@@ -9,13 +9,13 @@ import {
 import { SystemClock } from '../../src/clock/clock.js';
 import { findFreePort } from '../support/child-process.js';
 import { createTestDatabase, type TestDatabase } from '../support/database.js';
+import { PhoneClient } from '../support/phone-client.js';
 import {
   KANNEL_PASSWORD,
   startServer,
   WEBHOOK_SECRET,
   type ServerProcess,
 } from '../support/server-process.js';
-import { ApiClient } from './api-client.js';
 import { FakeSmscClient } from './fake-smsc-client.js';
 import { KannelGateway } from './kannel-gateway.js';
 
@@ -32,6 +32,7 @@ const SCHEDULES = Array.from({ length: 20 }, (_, index) => ({
 }));
 
 const panelsBySimNumber = new Map<string, SimulatedPanel>();
+const rejectedTexts: string[] = [];
 let database: TestDatabase;
 let inbox: SmtpInbox;
 let gateway: KannelGateway;
@@ -51,9 +52,10 @@ beforeAll(async () => {
     LOG_LEVEL: 'debug',
     SIGN_IN_CODES_PER_IP: '100',
   });
-  smsc = await FakeSmscClient.connect(gateway.ports.smsc, message =>
-    panelsBySimNumber.get(message.to)?.receiveText(message)
-  );
+  smsc = await FakeSmscClient.connect(gateway.ports.smsc, message => {
+    const isAccepted = panelsBySimNumber.get(message.to)?.receiveText(message);
+    if (!isAccepted) rejectedTexts.push(message.text);
+  });
 });
 
 afterAll(async () => {
@@ -82,7 +84,7 @@ async function pairPanel({
   );
   panelsBySimNumber.set(simNumber, panel);
 
-  const api = new ApiClient(server.url);
+  const api = new PhoneClient(server.url);
   await api.signIn(`owner${panelsBySimNumber.size}@example.com`, inbox);
   const pairing = await api.runCommand('POST', '/panels', {
     name: 'Shop',
@@ -137,6 +139,14 @@ describe('commands and reports', () => {
     panel.tripSensor(3);
 
     await expect.poll(getIntrusions).toMatchObject([{ zone: 3 }]);
+  });
+
+  it('sends a panel nothing but commands', async () => {
+    const { armPanel } = await pairPanel();
+
+    await armPanel();
+
+    expect(rejectedTexts).toEqual([]);
   });
 
   it.each(['', '00'])(
@@ -238,7 +248,7 @@ describe.each([
   ['webhook secret', WEBHOOK_SECRET],
   ['sendsms password', KANNEL_PASSWORD],
 ])('the %s', (_name, secret) => {
-  beforeAll(async () => {
+  beforeEach(async () => {
     const { armPanel } = await pairPanel();
     await armPanel();
   });

@@ -2,13 +2,16 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { parseEnv } from 'node:util';
+import { io } from 'socket.io-client';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { SmtpInbox } from '../../dev/simulator/index.js';
 import type { Environment } from '../../src/config/config.js';
 import { findFreePort } from '../support/child-process.js';
 import {
   createEmptyDatabase,
   createTestDatabase,
 } from '../support/database.js';
+import { PhoneClient } from '../support/phone-client.js';
 import {
   createEnvironment,
   startEntryPoint,
@@ -95,6 +98,27 @@ describe('shutdown', () => {
       expect(await server.stop(signal)).toBe(0);
     }
   );
+
+  it('closes a socket so that the phone reconnects', async () => {
+    const inbox = await SmtpInbox.start();
+    onTestFinished(() => inbox.close());
+    const server = await startMigratedServer({ SMTP_URL: inbox.url });
+    const phone = new PhoneClient(server.url);
+    await phone.signIn('owner@example.com', inbox);
+    const socket = io(server.url, {
+      transports: ['websocket'],
+      auth: { token: phone.token },
+    });
+    onTestFinished(() => void socket.close());
+    await new Promise<void>(resolve => socket.once('connect', resolve));
+    const disconnection = new Promise(resolve =>
+      socket.once('disconnect', resolve)
+    );
+
+    await server.stop();
+
+    expect(await disconnection).toBe('transport close');
+  });
 
   it('completes a request that is in flight', async () => {
     const server = await startMigratedServer();

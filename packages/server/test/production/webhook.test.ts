@@ -72,6 +72,11 @@ it('answers 413 to an oversized body', async () => {
 it.each([
   ['an unknown sender', HEADERS, MESSAGE.text],
   ['an alphanumeric sender', { ...HEADERS, 'x-kannel-from': 'Carrier' }, 'Hi'],
+  [
+    'a binary text',
+    { ...HEADERS, 'content-type': 'application/octet-stream' },
+    Buffer.from([0, 255]),
+  ],
   ['an empty text', HEADERS, ''],
   ['a UCS-2 text', HEADERS, Buffer.from('Café ☕', 'utf16le').swap16()],
 ])(
