@@ -91,8 +91,16 @@ function renderPanels(selectedPanel, time) {
   if (selectedPanel) renderPanel(selectedPanel, time);
 }
 
+function selectNewlyPairedPanel(nextPanels) {
+  for (const { simNumber, isPaired } of nextPanels) {
+    const previous = panels.find(panel => panel.simNumber === simNumber);
+    if (isPaired && previous?.isPaired === false) selectedSimNumber = simNumber;
+  }
+}
+
 async function fetchPageData() {
   const overview = await fetchJson('/overview');
+  selectNewlyPairedPanel(overview.panels);
   const panel =
     overview.panels.find(({ simNumber }) => simNumber === selectedSimNumber) ??
     overview.panels[0];
