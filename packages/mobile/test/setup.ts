@@ -6,7 +6,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-
-afterEach(() => {
-  jest.useRealTimers();
-});

@@ -1,10 +1,12 @@
-// Cached History pages, one query per filter and page size.
+// Cached events: the latest across all panels, which are stored on the phone,
+// and the pages of each list that is on screen.
 
 import type {
   InfiniteData,
   QueryClient,
   QueryKey,
   UseInfiniteQueryOptions,
+  UseQueryOptions,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../services/client';
 import { listEvents } from '../services/events';
@@ -14,6 +16,7 @@ import { getEventsKey, queryKeys } from './queryKeys';
 
 export const HISTORY_PAGE_SIZE = 50;
 export const MAX_PAGE_COUNT = 10;
+export const LATEST_EVENT_COUNT = 100;
 
 /**
  * The cursors that lead to a page, empty for the first. The API pages in one
@@ -21,7 +24,7 @@ export const MAX_PAGE_COUNT = 10;
  */
 type CursorPath = string[];
 
-export type EventPages = InfiniteData<EventPage, CursorPath>;
+type EventPages = InfiniteData<EventPage, CursorPath>;
 
 type EventsOptions = UseInfiniteQueryOptions<
   EventPage,
@@ -31,13 +34,10 @@ type EventsOptions = UseInfiniteQueryOptions<
   CursorPath
 >;
 
-function matchesFilter(
-  event: { panelId: string; type?: PanelEvent['type'] },
-  { panelId, type }: EventFilter
-): boolean {
-  return (
-    (!panelId || panelId === event.panelId) &&
-    (!type || !event.type || type === event.type)
+/** A field that is missing on either side matches. */
+function matchesFilter(event: EventFilter, filter: EventFilter): boolean {
+  return (['panelId', 'type'] as const).every(
+    key => !event[key] || !filter[key] || event[key] === filter[key]
   );
 }
 
@@ -47,24 +47,29 @@ function flattenPages({ pages }: EventPages): PanelEvent[] {
   return [...new Map(events.map(event => [event.id, event])).values()];
 }
 
-/** Seeds a filter from the unfiltered history, so it also works offline. */
+/** Seeds a list from the latest events, so it shows at once and offline. */
 function deriveFirstPage(
   queryClient: QueryClient,
   filter: EventFilter,
   pageSize: number
 ): EventPages | undefined {
-  const history = queryClient.getQueryData<EventPages>(
-    getEventsKey({}, HISTORY_PAGE_SIZE)
-  );
-  if (history?.pageParams[0]?.length !== 0) {
-    return undefined;
-  }
-  const items = flattenPages(history)
+  const latest = queryClient.getQueryData<EventPage>(queryKeys.latestEvents);
+  const items = (latest?.items ?? [])
     .filter(event => matchesFilter(event, filter))
     .slice(0, pageSize);
-  return items.length > 0
+  // Without a match, only a complete history proves that the list is empty.
+  return items.length > 0 || latest?.nextCursor === null
     ? { pages: [{ items, nextCursor: null }], pageParams: [[]] }
     : undefined;
+}
+
+export function getLatestEventsOptions(
+  api: ApiClient
+): UseQueryOptions<EventPage> {
+  return {
+    queryKey: queryKeys.latestEvents,
+    queryFn: () => listEvents(api, { limit: LATEST_EVENT_COUNT }),
+  };
 }
 
 export function getEventsOptions(
@@ -84,38 +89,48 @@ export function getEventsOptions(
     maxPages: MAX_PAGE_COUNT,
     initialData: () => deriveFirstPage(queryClient, filter, pageSize),
     initialDataUpdatedAt: 0,
+    // A list off screen would miss events. It is seeded again instead.
+    gcTime: 0,
     select: flattenPages,
   };
 }
 
-/** Refetches the lists that can hold a panel's events of `type`, or any type. */
-export function refreshEvents(
+/** Refetches the lists that can hold `event`, or all lists without it. */
+export async function refreshEvents(
   queryClient: QueryClient,
-  event: { panelId: string; type?: PanelEvent['type'] }
+  event: EventFilter = {}
 ): Promise<void> {
-  return refreshQueries(queryClient, {
-    queryKey: queryKeys.events,
-    predicate: ({ queryKey }) =>
-      matchesFilter(event, queryKey[1] as EventFilter),
-  });
+  await Promise.all([
+    refreshQueries(queryClient, { queryKey: queryKeys.latestEvents }),
+    refreshQueries(queryClient, {
+      queryKey: queryKeys.events,
+      predicate: ({ queryKey }) =>
+        matchesFilter(event, queryKey[1] as EventFilter),
+    }),
+  ]);
 }
 
 export function removePanelEvents(
   queryClient: QueryClient,
   isRemoved: (panelId: string) => boolean
 ): void {
-  const isKept = (event: PanelEvent): boolean => !isRemoved(event.panelId);
+  function hasRemovedEvents({ items }: EventPage): boolean {
+    return items.some(({ panelId }) => isRemoved(panelId));
+  }
+  function filterPage(page: EventPage): EventPage {
+    const items = page.items.filter(({ panelId }) => !isRemoved(panelId));
+    return { ...page, items };
+  }
+
+  // Returning undefined leaves a query untouched.
+  queryClient.setQueryData<EventPage>(queryKeys.latestEvents, page =>
+    page && hasRemovedEvents(page) ? filterPage(page) : undefined
+  );
   queryClient.setQueriesData<EventPages>(
     { queryKey: queryKeys.events },
-    data => {
-      if (!data || flattenPages(data).every(isKept)) {
-        return undefined;
-      }
-      const pages = data.pages.map(page => ({
-        ...page,
-        items: page.items.filter(isKept),
-      }));
-      return { ...data, pages };
-    }
+    data =>
+      data?.pages.some(hasRemovedEvents)
+        ? { ...data, pages: data.pages.map(filterPage) }
+        : undefined
   );
 }

@@ -8,8 +8,7 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore, Unsubscribe } from '../platform/types';
-import { HISTORY_PAGE_SIZE, type EventPages } from './eventCache';
-import { getEventsKey, queryKeys } from './queryKeys';
+import { queryKeys } from './queryKeys';
 
 export const CACHE_KEY = 'queryCache';
 export const MAX_STORED_QUERY_COUNT = 30;
@@ -17,51 +16,37 @@ export const MAX_STORED_QUERY_COUNT = 30;
 /** Increment when the shape of cached data changes. */
 const CACHE_VERSION = 1;
 
-const STORED_KEY_ROOTS: unknown[] = [
+/** Always stored. The most recent panel resources fill the remaining room. */
+const PINNED_KEY_ROOTS: unknown[] = [
   ...queryKeys.account,
   ...queryKeys.panels,
-  ...queryKeys.panelResources,
-  ...queryKeys.events,
+  ...queryKeys.latestEvents,
 ];
-
-const PINNED_KEY_HASHES = [
-  queryKeys.account,
-  queryKeys.panels,
-  getEventsKey({}, HISTORY_PAGE_SIZE),
-].map(key => JSON.stringify(key));
+const STORED_KEY_ROOTS = [...PINNED_KEY_ROOTS, ...queryKeys.panelResources];
 
 type StoredQuery = DehydratedState['queries'][number];
 
-function getPriority({ queryHash, state }: StoredQuery): number {
-  return PINNED_KEY_HASHES.includes(queryHash)
+function getPriority({ queryKey, state }: StoredQuery): number {
+  return PINNED_KEY_ROOTS.includes(queryKey[0])
     ? Number.MAX_SAFE_INTEGER
     : state.dataUpdatedAt;
 }
 
-/** Keeps the data without its last error, and only an event list's top page. */
-function trimQuery(query: StoredQuery): StoredQuery[] {
-  let { data } = query.state;
-  if (query.queryKey[0] === queryKeys.events[0]) {
-    const { pages, pageParams } = data as EventPages;
-    if (pageParams[0]?.length !== 0) {
-      return [];
-    }
-    data = { pages: pages.slice(0, 1), pageParams: [[]] };
-  }
+/** Keeps the data of a query whose refetch failed, and marks all data stale. */
+function resetQueryState(query: StoredQuery): StoredQuery {
   const state: StoredQuery['state'] = {
     ...query.state,
-    data,
     status: 'success',
     error: null,
     fetchFailureReason: null,
     isInvalidated: true,
   };
-  return [{ ...query, state }];
+  return { ...query, state };
 }
 
 function serializeCache(client: PersistedClient): string {
   const queries = client.clientState.queries
-    .flatMap(trimQuery)
+    .map(resetQueryState)
     .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, MAX_STORED_QUERY_COUNT);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

@@ -8,6 +8,7 @@ export const queryKeys = {
   panels: ['panels'],
   panelResources: ['panel'],
   events: ['events'],
+  latestEvents: ['latestEvents'],
   commands: ['commands'],
   notificationPermission: ['notificationPermission'],
   alarmReadiness: ['alarmReadiness'],

@@ -1,17 +1,13 @@
 // Keeps a signed-in cache current: by socket, or by polling while it is down.
 
-import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../platform/types';
 import { getAccount } from '../services/account';
 import { selectIsLive, setServerTime } from '../stores/connection';
 import { subscribeToForeground } from '../stores/foreground';
 import type { SessionScope } from '../stores/sessionScope';
-import {
-  getEventsOptions,
-  HISTORY_PAGE_SIZE,
-  refreshEvents,
-} from './eventCache';
+import { getLatestEventsOptions, refreshEvents } from './eventCache';
 import { refreshQueries } from './queryClient';
 import { getCommandKey, getPanelResourceKey, queryKeys } from './queryKeys';
 
@@ -65,10 +61,7 @@ function observeOfflineData(scope: SessionScope): Unsubscribe[] {
       queryKey: queryKeys.account,
       queryFn: () => getAccount(api),
     }),
-    new InfiniteQueryObserver(
-      queryClient,
-      getEventsOptions(scope, {}, HISTORY_PAGE_SIZE)
-    ),
+    new QueryObserver(queryClient, getLatestEventsOptions(api)),
   ].map(observer => observer.subscribe(() => undefined));
 }
 

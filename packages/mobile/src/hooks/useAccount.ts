@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { refreshEvents } from '../cache/eventCache';
 import { refreshQueries } from '../cache/queryClient';
 import { queryKeys } from '../cache/queryKeys';
 import {
@@ -35,7 +36,7 @@ export function useUpdateDisplayName(): UseMutationResult<
     async onSuccess(user) {
       await queryClient.cancelQueries({ queryKey: queryKeys.account });
       queryClient.setQueryData(queryKeys.account, user);
-      void refreshQueries(queryClient, { queryKey: queryKeys.events });
+      void refreshEvents(queryClient);
     },
   });
 }

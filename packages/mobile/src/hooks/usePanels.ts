@@ -12,6 +12,8 @@ import { deletePanel, saveZones } from '../services/panels';
 import type { Panel, Zone } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
 
+export { needsAttention } from '../cache/panelCache';
+
 /** Panels that need attention come first. An unchanged panel keeps identity. */
 export function usePanels(): UseQueryResult<Panel[]> {
   return useQuery(useSessionScope().panelCache.listOptions);
