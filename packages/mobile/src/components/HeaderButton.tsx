@@ -1,12 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import type { Action } from './Button';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props extends Action {
+  /** Replaces the visible label. */
+  icon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
@@ -14,9 +17,12 @@ interface Props extends Action {
 export function HeaderButton({
   label,
   onPress,
+  icon: Icon,
   isDisabled = false,
   isLoading = false,
 }: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  const color = isDisabled ? colors.secondaryText : tones.primary.foreground;
   return (
     <Touchable
       aria-label={label}
@@ -25,14 +31,10 @@ export function HeaderButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      {isLoading ? (
-        <Spinner />
-      ) : (
-        <Text
-          variant="headline"
-          color={isDisabled ? 'secondary' : 'primary'}
-          maxFontSizeMultiplier={1.3}
-        >
+      {isLoading && <Spinner />}
+      {!isLoading && Icon && <Icon size={20} color={color} />}
+      {!isLoading && !Icon && (
+        <Text variant="headline" maxFontSizeMultiplier={1.3} style={{ color }}>
           {label}
         </Text>
       )}

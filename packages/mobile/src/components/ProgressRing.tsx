@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
-  useAnimatedProps,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -36,12 +36,11 @@ export function ProgressRing({
   fillColor = 'none',
   children,
 }: Props): ReactElement {
-  const arcProps = useAnimatedProps(
-    () => ({
-      strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - progress), TIMING),
-    }),
-    [progress]
-  );
+  const gapLength = CIRCUMFERENCE * (1 - progress);
+  const dashOffset = useSharedValue(gapLength);
+  useEffect(() => {
+    dashOffset.set(withTiming(gapLength, TIMING));
+  }, [dashOffset, gapLength]);
 
   return (
     <View style={styles.ring}>
@@ -54,7 +53,7 @@ export function ProgressRing({
             fill="none"
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-            animatedProps={arcProps}
+            strokeDashoffset={dashOffset}
           />
         </Svg>
       </View>

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
-  useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -20,17 +19,12 @@ export function Skeleton({ height, width }: Props): ReactElement {
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
   }, [opacity]);
-  const pulseStyle = useAnimatedStyle(
-    () => ({ opacity: opacity.get() }),
-    [opacity]
-  );
 
   return (
     <Animated.View
       style={[
         styles.block,
-        { height, width, backgroundColor: colors.border },
-        pulseStyle,
+        { height, width, backgroundColor: colors.border, opacity },
       ]}
     />
   );

@@ -1,9 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { radius, useTheme } from '../theme';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -28,14 +25,11 @@ export function Toggle({
 }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   const trackColor = value ? colors.toggleTrackOn : colors.toggleTrackOff;
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) },
-      ],
-    }),
-    [value]
-  );
+  const thumbOffset = value ? THUMB_TRAVEL : 0;
+  const translateX = useSharedValue(thumbOffset);
+  useEffect(() => {
+    translateX.set(withTiming(thumbOffset, { duration: 160 }));
+  }, [thumbOffset, translateX]);
 
   return (
     <Touchable
@@ -51,7 +45,7 @@ export function Toggle({
           style={[
             styles.thumb,
             { backgroundColor: colors.toggleThumb },
-            thumbStyle,
+            { transform: [{ translateX }] },
           ]}
         />
       </View>

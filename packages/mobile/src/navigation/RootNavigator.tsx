@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AddPanelScreen } from '../screens/panels/AddPanelScreen';
 import { AlarmAlertScreen } from '../screens/panels/AlarmAlertScreen';
@@ -28,7 +27,7 @@ export function RootNavigator({ isSignedIn }: Props): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{
-        headerBackButtonDisplayMode: Platform.select({ ios: 'minimal' }),
+        headerBackButtonDisplayMode: 'minimal',
         headerShadowVisible: false,
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: tones.primary.foreground,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/PlatformContext';
 import { PanelAlarm } from './alarm/PanelAlarm';
@@ -10,13 +10,20 @@ export function AlarmAlertScreen({
 }: RootScreenProps<'AlarmAlert'>): ReactElement {
   const { notification } = route.params;
   const { push } = usePlatform();
+  // A further alarm of the same panel replaces the route's notification.
+  const shownIds = useRef(new Set<string>());
+
+  const silenceAlarms = useCallback(() => {
+    shownIds.current.forEach(id => void push.dismissNotification(id));
+  }, [push]);
+
+  useEffect(() => {
+    shownIds.current.add(notification.id);
+  }, [notification.id]);
 
   useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        void push.dismissNotification(notification.id);
-      }),
-    [navigation, notification.id, push]
+    () => navigation.addListener('beforeRemove', silenceAlarms),
+    [navigation, silenceAlarms]
   );
 
   return notification.panelId === null ? (
@@ -25,6 +32,7 @@ export function AlarmAlertScreen({
     <PanelAlarm
       panelId={notification.panelId}
       notification={notification}
+      onRespond={silenceAlarms}
       onClose={() => navigation.goBack()}
     />
   );

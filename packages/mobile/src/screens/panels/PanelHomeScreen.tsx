@@ -20,6 +20,7 @@ import { PanelGuidance } from './home/PanelGuidance';
 import { PanelHero } from './home/PanelHero';
 import { PanelLinks } from './home/PanelLinks';
 import { RecentEvents } from './home/RecentEvents';
+import { RefreshButton } from './home/RefreshButton';
 import { StatusTiles } from './home/StatusTiles';
 
 export function PanelHomeScreen({
@@ -33,9 +34,12 @@ export function PanelHomeScreen({
 
   useLayoutEffect(() => {
     if (title !== undefined) {
-      navigation.setOptions({ title });
+      navigation.setOptions({
+        title,
+        headerRight: () => <RefreshButton panelId={panelId} />,
+      });
     }
-  }, [navigation, title]);
+  }, [navigation, panelId, title]);
 
   if (panel === null) {
     return (

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
-  useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -33,14 +32,12 @@ export function AlertBeacon({ icon: Icon, tone }: Props): ReactElement {
         : 1
     );
   }, [scale, tone]);
-  const pulseStyle = useAnimatedStyle(
-    () => ({ transform: [{ scale: scale.get() }] }),
-    [scale]
-  );
 
   return (
     <View aria-hidden style={[styles.beacon, { width: size, height: size }]}>
-      <Animated.View style={[styles.circle, styles.outer, pulseStyle]}>
+      <Animated.View
+        style={[styles.circle, styles.outer, { transform: [{ scale }] }]}
+      >
         <View style={[styles.circle, styles.middle]} />
       </Animated.View>
       <View style={[styles.circle, styles.inner]}>

@@ -58,8 +58,7 @@ const styles = StyleSheet.create({
   fact: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '32%',
-    justifyContent: 'center',
+    minWidth: '27%',
     padding: spacing.md,
     borderRadius: radius.button,
     backgroundColor: onGradient.inset,

@@ -37,15 +37,18 @@ function formatDisarm(event: PanelEvent | undefined, now: number): string {
 interface Props {
   panelId: string;
   notification: Notification;
+  /** Called when the user taps Disarm or Call panel. */
+  onRespond: () => void;
   onClose: () => void;
 }
 
 export function PanelAlarm({
   panelId,
   notification,
+  onRespond,
   onClose,
 }: Props): ReactElement {
-  const { links, push } = usePlatform();
+  const { links } = usePlatform();
   const getServerTime = useServerClock();
   const { data: panel } = usePanel(panelId);
   const arming = useArming(panelId);
@@ -56,7 +59,7 @@ export function PanelAlarm({
   );
   const [dialerError, setDialerError] = useState<string | null>(null);
 
-  const { id, type, zone, zoneName, at } = notification;
+  const { type, zone, zoneName, at } = notification;
   const now = getServerTime();
   const presentation = EVENT_TYPES[type === 'tamper' ? 'tamper' : 'intrusion'];
   const panelName = panel?.name ?? notification.panelName ?? 'your panel';
@@ -64,12 +67,12 @@ export function PanelAlarm({
   const error = arming.error ? getErrorMessage(arming.error) : dialerError;
 
   function disarmPanel(): void {
-    void push.dismissNotification(id);
+    onRespond();
     arming.send('disarm');
   }
 
   function callPanel(simNumber: string): void {
-    void push.dismissNotification(id);
+    onRespond();
     links
       .openDialer(simNumber)
       .catch(() =>
@@ -113,9 +116,7 @@ export function PanelAlarm({
         </>
       }
     >
-      {(isDisarmed || disarmEvent) && (
-        <AlertOutcome message={formatDisarm(disarmEvent, now)} />
-      )}
+      {isDisarmed && <AlertOutcome message={formatDisarm(disarmEvent, now)} />}
       {panel === null && (
         <AlertMessage message="This panel is no longer in your list." />
       )}

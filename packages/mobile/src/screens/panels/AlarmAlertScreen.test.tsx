@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildCommand,
+  buildEvent,
+  buildPanel,
+  PANEL_ID,
+} from '../../../test/fixtures';
+import { advanceTime } from '../../../test/render';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import type { Notification, Panel, PanelEvent } from '../../services/types';
+
+const BEFORE_ALARM = '2027-01-10T11:00:00.000Z';
+const AFTER_ALARM = '2027-01-10T12:02:00.000Z';
+const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
+const INTRUSION: Notification = {
+  id: 'alarm-1',
+  type: 'intrusion',
+  panelId: PANEL_ID,
+  panelName: 'Corner shop',
+  zone: 3,
+  zoneName: 'Kitchen window',
+  at: '2027-01-10T12:00:00.000Z',
+  timezone: 'Europe/London',
+};
+
+interface Scenario {
+  notification?: Partial<Notification>;
+  panel?: Partial<Panel>;
+  events?: PanelEvent[];
+  trigger?: 'emitNotification' | 'openNotification';
+}
+
+async function raiseAlarm({
+  notification,
+  panel,
+  events = [],
+  trigger = 'emitNotification',
+}: Scenario = {}) {
+  const app = await renderApp({
+    hasPassword: true,
+    setUp({ api }) {
+      api.on('GET /panels', [buildPanel({ state: 'alarm', ...panel })]);
+      api.on('GET /events', { items: events, nextCursor: null });
+      api.on(COMMANDS_ROUTE, buildCommand({ type: 'disarm' }));
+    },
+  });
+  app.platform[trigger]({ ...INTRUSION, ...notification });
+  await advanceTime();
+  return app;
+}
+
+function queryHeading(name: string) {
+  return screen.queryByRole('heading', { name });
+}
+
+describe('opening', () => {
+  it.each(['emitNotification', 'openNotification'] as const)(
+    'shows the zone after %s',
+    async trigger => {
+      await raiseAlarm({ trigger });
+
+      expect(screen.getByText('Zone 3 · Kitchen window')).toBeOnTheScreen();
+    }
+  );
+
+  it('opens one alert when an incoming alarm is also tapped', async () => {
+    const { platform } = await raiseAlarm();
+    platform.openNotification(INTRUSION);
+
+    await pressControl('Close');
+
+    expect(queryHeading('Intrusion')).toBeNull();
+  });
+
+  it('keeps the alert of another panel below a newer one', async () => {
+    const { platform } = await raiseAlarm();
+    platform.emitNotification({
+      ...INTRUSION,
+      id: 'alarm-2',
+      panelId: 'panel-2',
+      zone: 7,
+    });
+    await advanceTime();
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Zone 3 · Kitchen window')).toBeOnTheScreen();
+  });
+
+  it('titles a tamper alarm as such', async () => {
+    await raiseAlarm({ notification: { type: 'tamper', zone: null } });
+
+    expect(queryHeading('Tamper')).toBeOnTheScreen();
+  });
+
+  it('marks a test alarm and offers no Disarm', async () => {
+    await raiseAlarm({ notification: { type: 'test', panelId: null } });
+
+    expect(queryHeading('Test alarm')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Disarm' })).toBeNull();
+  });
+
+  it('does not interrupt the user for a power notice', async () => {
+    await raiseAlarm({ notification: { type: 'powerLost' } });
+
+    expect(queryHeading('Panels')).toBeOnTheScreen();
+  });
+
+  it('opens Panel home when a power notice is tapped', async () => {
+    await raiseAlarm({
+      notification: { type: 'powerLost' },
+      trigger: 'openNotification',
+    });
+
+    expect(queryHeading('Recent events')).toBeOnTheScreen();
+  });
+});
+
+describe('notification sound', () => {
+  it('continues until the user reacts', async () => {
+    const { platform } = await raiseAlarm();
+
+    expect(platform.push.dismissNotification).not.toHaveBeenCalled();
+  });
+
+  it.each(['Disarm', 'Call panel', 'Close'])('stops on %s', async name => {
+    const { platform } = await raiseAlarm();
+
+    await pressControl(name);
+
+    expect(platform.push.dismissNotification).toHaveBeenCalledWith('alarm-1');
+  });
+
+  it('stops for every alarm that the alert showed', async () => {
+    const { platform } = await raiseAlarm();
+    platform.emitNotification({ ...INTRUSION, id: 'alarm-2' });
+    await advanceTime();
+
+    await pressControl('Close');
+
+    expect(platform.push.dismissNotification).toHaveBeenCalledWith('alarm-1');
+    expect(platform.push.dismissNotification).toHaveBeenCalledWith('alarm-2');
+  });
+});
+
+describe('actions', () => {
+  it('sends a disarm command', async () => {
+    const { api } = await raiseAlarm();
+
+    await pressControl('Disarm');
+
+    expect(api.getRequests(COMMANDS_ROUTE)[0]?.body).toMatchObject({
+      commandText: '0888 DISARM',
+    });
+  });
+
+  it('opens the dialer with the SIM number', async () => {
+    const { platform } = await raiseAlarm();
+
+    await pressControl('Call panel');
+
+    expect(platform.links.openDialer).toHaveBeenCalledWith('+447400123470');
+  });
+
+  it('shows the SIM number when the phone has no dialer', async () => {
+    const { platform } = await raiseAlarm();
+    platform.links.openDialer.mockRejectedValue(new Error('No dialer'));
+
+    await pressControl('Call panel');
+
+    expect(screen.getByText(/\+44 7400 123470/)).toBeOnTheScreen();
+  });
+
+  it('offers the text fallback while offline', async () => {
+    const { platform } = await raiseAlarm();
+    platform.setOnline(false);
+
+    await pressControl('Disarm');
+
+    expect(screen.getByText(/^Send by text from this phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('outcome', () => {
+  it('says who has already disarmed', async () => {
+    await raiseAlarm({
+      panel: { state: 'disarmed', lastSeenAt: AFTER_ALARM },
+      events: [
+        buildEvent({ type: 'disarmed', actorName: 'Alex', at: AFTER_ALARM }),
+      ],
+    });
+
+    expect(screen.getByText(/^Disarmed by Alex at/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Disarm' })).toBeNull();
+  });
+
+  it('ignores a disarm from before the alarm', async () => {
+    await raiseAlarm({
+      panel: { state: 'disarmed', lastSeenAt: BEFORE_ALARM },
+      events: [buildEvent({ type: 'disarmed', at: BEFORE_ALARM })],
+    });
+
+    expect(screen.queryByText(/disarmed/i)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Disarm' })).toBeEnabled();
+  });
+
+  it('does not claim a disarm while a later alarm is sounding', async () => {
+    await raiseAlarm({
+      events: [buildEvent({ type: 'disarmed', at: AFTER_ALARM })],
+    });
+
+    expect(screen.queryByText(/disarmed/i)).toBeNull();
+  });
+});
