@@ -99,6 +99,7 @@ function pollUnlessLive({
     if (!isLive && AppState.currentState !== 'background') {
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     } else if (hasRecovered) {
+      // One success ends the polling, so other queries may still have failed.
       void queryClient.refetchQueries({
         type: 'active',
         predicate: ({ state }) => state.status === 'error',

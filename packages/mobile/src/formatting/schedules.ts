@@ -11,10 +11,20 @@ export const SCHEDULE_ACTIONS = {
   disarm: { value: 'disarm', label: 'Disarm' },
 } as const;
 
-/** "Arm · Weekdays" or "Disarm · Sat, Sun". `days` must be ascending. */
-export function formatScheduleEntry({ action, days }: ScheduleEntry): string {
-  const dayText =
+const MIN_RANGE_LENGTH = 3;
+
+function formatDays(days: number[]): string {
+  const names = days.map(day => WEEKDAY_NAMES[day - 1]?.slice(0, 3));
+  const isRange =
+    days.length >= MIN_RANGE_LENGTH &&
+    Math.max(...days) - Math.min(...days) === days.length - 1;
+  return (
     NAMED_DAY_SETS[days.join()] ??
-    days.map(day => WEEKDAY_NAMES[day - 1]?.slice(0, 3)).join(', ');
-  return `${SCHEDULE_ACTIONS[action].label} · ${dayText}`;
+    (isRange ? `${names[0]} to ${names.at(-1)}` : names.join(', '))
+  );
+}
+
+/** "Arm · Mon to Sat" or "Disarm · Sat, Sun". `days` must be ascending. */
+export function formatScheduleEntry({ action, days }: ScheduleEntry): string {
+  return `${SCHEDULE_ACTIONS[action].label} · ${formatDays(days)}`;
 }

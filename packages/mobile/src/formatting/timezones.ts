@@ -24,8 +24,9 @@ function toSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function listTimezones(): TimezoneOption[] {
-  return timezones
+/** Lists `currentName` first, also when it belongs to no place, such as UTC. */
+export function listTimezones(currentName: string): TimezoneOption[] {
+  const options = timezones
     .map(({ name, group, countryName, alternativeName, mainCities }) => ({
       name,
       aliases: group,
@@ -36,6 +37,16 @@ export function listTimezones(): TimezoneOption[] {
       ),
     }))
     .sort((first, second) => (first.city < second.city ? -1 : 1));
+  const match = options.find(({ aliases }) => aliases.includes(currentName));
+  const current = {
+    aliases: [],
+    description: '',
+    searchText: toSearchText(currentName),
+    ...match,
+    name: currentName,
+    city: formatTimezone(currentName),
+  };
+  return [current, ...options.filter(option => option !== match)];
 }
 
 /** Matches every word of `query`, ignoring case and accents. */

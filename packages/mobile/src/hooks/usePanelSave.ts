@@ -17,7 +17,7 @@ interface Options<Value> {
   /** What the screen shows. Null while a form is invalid. */
   edited: Value | null;
   /** Called when the edit is on the panel, so the screen can drop its copy. */
-  onSaved: () => void;
+  onSaved?: () => void;
 }
 
 /**
@@ -34,7 +34,7 @@ export function usePanelSave<Value>({
   const hasChanges = !dequal(edited, stored);
   const isSaved = !hasChanges && !flow.isPending && dequal(sentValue, stored);
 
-  const handleSaved = useEffectEvent(onSaved);
+  const handleSaved = useEffectEvent(() => onSaved?.());
   useEffect(() => {
     if (isSaved) {
       handleSaved();

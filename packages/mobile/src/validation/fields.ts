@@ -70,7 +70,7 @@ export const phoneNumberField = z
   .transform(normalizePhoneNumber)
   .pipe(
     z.string(
-      'Enter the full number with its country code, like +44 7400 123456.'
+      'Enter the full number with its country code, like +44\u00a07700\u00a0900123.'
     )
   );
 

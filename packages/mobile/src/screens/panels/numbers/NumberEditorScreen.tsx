@@ -55,7 +55,7 @@ function NumberForm({ navigation, route }: Props): ReactElement {
         name="number"
         label="Phone number"
         hint={CONTACT_KINDS[kind].purpose}
-        placeholder="+44 7400 123456"
+        placeholder="+44 7700 900123"
         autoFocus={!entry}
         keyboardType="phone-pad"
         autoComplete="tel"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Banner, DiscardGuard, Screen } from '../../../components';
 import { useNumbers, useSaveNumbers } from '../../../hooks/useConfiguration';
 import { usePanelSave } from '../../../hooks/usePanelSave';
@@ -26,8 +26,14 @@ function NumberLists({
     flow: useSaveNumbers(panelId),
     stored,
     edited: numbers,
-    onSaved: () => navigation.setParams({ draft: undefined }),
   });
+
+  // Without a draft, the lists follow changes that other owners make.
+  useEffect(() => {
+    if (draft && !hasChanges) {
+      navigation.setParams({ draft: undefined });
+    }
+  }, [draft, hasChanges, navigation]);
 
   useHeaderButton({
     label: 'Save',

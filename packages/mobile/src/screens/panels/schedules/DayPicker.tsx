@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../components';
-import { radius, spacing, useTheme } from '../../../theme';
+import { MIN_TOUCH_SIZE, radius, useTheme } from '../../../theme';
 import { WEEKDAY_NAMES } from '../../../validation/schedules';
 
 const CIRCLE_SIZE = 40;
@@ -56,9 +56,11 @@ export function DayPicker({ value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   // Seven 44 pt targets need the sheet's padding on a 320 pt screen.
   days: {
+    width: '100%',
+    minWidth: WEEKDAY_NAMES.length * MIN_TOUCH_SIZE,
+    alignSelf: 'center',
     flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    marginHorizontal: -(spacing.md + 2),
+    justifyContent: 'space-between',
   },
   day: { alignItems: 'center', justifyContent: 'center' },
   circle: {

@@ -1,16 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm, type ControllerProps } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  ConfirmSheet,
   FieldError,
   SegmentedControl,
   Sheet,
   Text,
   Toggle,
 } from '../../../components';
-import { SCHEDULE_ACTIONS } from '../../../formatting/schedules';
+import {
+  formatScheduleEntry,
+  SCHEDULE_ACTIONS,
+} from '../../../formatting/schedules';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { ScheduleEntry } from '../../../services/types';
 import { spacing } from '../../../theme';
@@ -40,6 +44,7 @@ export function ScheduleEditor({
   onClose,
 }: Props): ReactElement {
   const { TimePicker } = usePlatform();
+  const [isDeleting, setIsDeleting] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createScheduleFormSchema(otherEntries)),
     defaultValues: entry ?? NEW_ENTRY,
@@ -51,6 +56,18 @@ export function ScheduleEditor({
     rules: { deps: ['days'] },
   } satisfies Partial<ControllerProps<ScheduleEntry>>;
 
+  if (entry && isDeleting) {
+    return (
+      <ConfirmSheet
+        isOpen
+        onClose={() => setIsDeleting(false)}
+        title="Delete this entry?"
+        message={`${entry.time} · ${formatScheduleEntry(entry)} is removed from the panel.`}
+        confirmLabel="Delete entry"
+        onConfirm={() => onSave(otherEntries)}
+      />
+    );
+  }
   return (
     <Sheet isOpen onClose={onClose} title={entry ? 'Edit entry' : 'New entry'}>
       <Controller
@@ -100,7 +117,7 @@ export function ScheduleEditor({
         <Button
           label="Delete entry"
           variant="secondary"
-          onPress={() => onSave(otherEntries)}
+          onPress={() => setIsDeleting(true)}
         />
       )}
     </Sheet>

@@ -89,6 +89,8 @@ it('sends the schedule without a deleted entry', async () => {
   const { api } = await openSchedules([OPENING, CLOSING]);
   await pressControl(/^08:30/);
   await pressControl('Delete entry');
+  expect(screen.getByText('Delete this entry?')).toBeVisible();
+  await pressControl('Delete entry');
   expect(api.getRequests(`PUT ${PATH}`)[0]?.body).toMatchObject({
     schedules: [CLOSING],
   });

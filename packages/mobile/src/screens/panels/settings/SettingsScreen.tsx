@@ -3,7 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import Tags from 'lucide-react-native/icons/tags';
 import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   DiscardGuard,
   FieldLabel,
@@ -72,21 +72,21 @@ function SettingsForm({
           autoComplete="off"
           returnKeyType="done"
         />
-        <FieldLabel>Site type</FieldLabel>
-        <Controller
-          control={control}
-          name="siteType"
-          render={({ field: { value, onChange } }) => (
-            <SegmentedControl
-              label="Site type"
-              options={SITE_TYPE_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
-
-        <SectionHeader title="Alarm" />
+        <View style={styles.siteType}>
+          <FieldLabel>Site type</FieldLabel>
+          <Controller
+            control={control}
+            name="siteType"
+            render={({ field: { value, onChange } }) => (
+              <SegmentedControl
+                label="Site type"
+                options={SITE_TYPE_OPTIONS}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
+        </View>
         <DelayFields control={control} />
         <ListGroup>
           <Controller
@@ -158,3 +158,7 @@ export function SettingsScreen(props: Props): ReactElement {
     </OwnerGate>
   );
 }
+
+const styles = StyleSheet.create({
+  siteType: { gap: 6 },
+});

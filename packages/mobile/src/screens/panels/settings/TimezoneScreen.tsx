@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   GroupItem,
@@ -11,11 +11,7 @@ import {
   TextField,
   useScreenContentStyle,
 } from '../../../components';
-import {
-  listTimezones,
-  searchTimezones,
-  type TimezoneOption,
-} from '../../../formatting/timezones';
+import { listTimezones, searchTimezones } from '../../../formatting/timezones';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing, useTheme } from '../../../theme';
 
@@ -28,21 +24,11 @@ export function TimezoneScreen({
   const contentStyle = useScreenContentStyle();
   const { control } = useForm({ defaultValues: { query: '' } });
 
-  const { current, options } = useMemo(() => {
-    const all = listTimezones();
-    const match = all.find(({ aliases }) => aliases.includes(timezone));
-    const others = all.filter(option => option !== match);
-    return { current: match, options: match ? [match, ...others] : others };
-  }, [timezone]);
+  const options = useMemo(() => listTimezones(timezone), [timezone]);
   const matches = searchTimezones(
     options,
     useWatch({ control, name: 'query' })
   );
-
-  function chooseTimezone(option: TimezoneOption): void {
-    const chosenTimezone = option === current ? timezone : option.name;
-    navigation.popTo('Settings', { panelId, chosenTimezone });
-  }
 
   return (
     <ScreenFrame>
@@ -81,13 +67,22 @@ export function TimezoneScreen({
             <ListRow
               title={item.city}
               subtitle={item.description}
-              label={item === current ? `${item.city}, selected` : undefined}
-              trailing={
-                item === current && (
-                  <Check size={20} color={tones.primary.foreground} />
-                )
+              label={
+                item.name === timezone ? `${item.city}, selected` : undefined
               }
-              onPress={() => chooseTimezone(item)}
+              trailing={
+                <View>
+                  {item.name === timezone && (
+                    <Check size={20} color={tones.primary.foreground} />
+                  )}
+                </View>
+              }
+              onPress={() =>
+                navigation.popTo('Settings', {
+                  panelId,
+                  chosenTimezone: item.name,
+                })
+              }
             />
           </GroupItem>
         )}
