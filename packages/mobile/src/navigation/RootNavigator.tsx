@@ -1,5 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AlarmCheckScreen } from '../screens/account/AlarmCheckScreen';
+import { DisplayNameScreen } from '../screens/account/DisplayNameScreen';
+import { SignedInPhonesScreen } from '../screens/account/SignedInPhonesScreen';
+import { PanelHistoryScreen } from '../screens/history/PanelHistoryScreen';
+import { InviteScreen } from '../screens/members/InviteScreen';
+import { JoinPanelScreen } from '../screens/members/JoinPanelScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AddPanelScreen } from '../screens/panels/AddPanelScreen';
 import { AlarmAlertScreen } from '../screens/panels/AlarmAlertScreen';
@@ -76,6 +83,33 @@ export function RootNavigator({ isSignedIn }: Props): ReactElement {
           />
           <Stack.Screen name="Schedules" component={SchedulesScreen} />
           <Stack.Screen name="Firmware" component={FirmwareScreen} />
+          <Stack.Screen
+            name="PanelHistory"
+            component={PanelHistoryScreen}
+            options={{ title: 'History' }}
+          />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen
+            name="JoinPanel"
+            component={JoinPanelScreen}
+            options={{ title: 'Join panel' }}
+          />
+          <Stack.Screen
+            name="DisplayName"
+            component={DisplayNameScreen}
+            options={{ title: 'Display name' }}
+          />
+          <Stack.Screen
+            name="SignedInPhones"
+            component={SignedInPhonesScreen}
+            options={{ title: 'Signed-in phones' }}
+          />
+          <Stack.Screen
+            name="AlarmCheck"
+            component={AlarmCheckScreen}
+            options={{ title: 'Alarm check' }}
+          />
           <Stack.Screen
             name="AlarmAlert"
             component={AlarmAlertScreen}

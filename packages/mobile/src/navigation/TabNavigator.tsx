@@ -27,6 +27,7 @@ export function TabNavigator({
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: typography.small,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

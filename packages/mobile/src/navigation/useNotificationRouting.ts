@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { getNotificationContent } from '../platform/push/notificationContent';
 import type { Notification } from '../services/types';
@@ -15,6 +16,7 @@ function openAlarmAlert(
   navigation: Navigation,
   notification: Notification
 ): void {
+  Keyboard.dismiss();
   const route = navigation.getState().routes.at(-1);
   const openAlert =
     route?.name === 'AlarmAlert'

@@ -54,7 +54,8 @@ export function AddPanelScreen({
 
   if (pendingSimNumber !== null) {
     return (
-      <Screen>
+      // The key resets the scroll position, so the form returns at its error.
+      <Screen key="progress">
         <PairingProgress
           simNumber={pendingSimNumber}
           command={pairing.command}

@@ -65,6 +65,21 @@ describe('arming', () => {
     expect(screen.getByText('Alex is arming this panel…')).toBeOnTheScreen();
   });
 
+  it('clears a timeout message when the panel reports a new state', async () => {
+    const { api, platform } = await openPanel();
+    api.on(COMMANDS_ROUTE, buildCommand({ status: 'timedOut' }));
+    await pressControl('Arm');
+    expect(screen.getByText(/^Panel did not answer/)).toBeOnTheScreen();
+
+    platform.emitServerEvent('panel.changed', {
+      serverTime: new Date().toISOString(),
+      panel: buildPanel({ revision: 2, state: 'armed' }),
+    });
+    await advanceTime();
+
+    expect(screen.queryByText(/^Panel did not answer/)).toBeNull();
+  });
+
   it('offers to disarm by text while offline', async () => {
     const { platform } = await openPanel({ state: 'armed' });
     platform.setOnline(false);

@@ -2,17 +2,22 @@
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useAnnouncement } from '../../../components';
 import { onGradient, radius, spacing } from '../../../theme';
+
+// Larger text stacks the facts.
+const MAX_ROW_FONT_SCALE = 1.15;
 
 interface FactsProps {
   facts: { label: string; value: string }[];
 }
 
 export function AlertFacts({ facts }: FactsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexDirection = fontScale > MAX_ROW_FONT_SCALE ? 'column' : 'row';
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, { flexDirection }]}>
       {facts.map(({ label, value }) => (
         <View key={label} accessible style={styles.fact}>
           <Text variant="caption" color="onGradientSecondary" isCentered>
@@ -54,12 +59,13 @@ export function AlertOutcome({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: spacing.sm },
+  facts: { gap: spacing.sm },
   fact: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '27%',
-    padding: spacing.md,
+    minWidth: 104,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.md,
     borderRadius: radius.button,
     backgroundColor: onGradient.inset,
   },

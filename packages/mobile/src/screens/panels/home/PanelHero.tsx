@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -24,6 +24,14 @@ export function PanelHero({ panel }: { panel: Panel }): ReactElement {
   const progressMessage = useProgressMessage(arming);
   useAnnouncement(`${panel.name}: ${label}`);
   useAnnouncement(progressMessage);
+
+  // A failure is outdated once the panel reports another state.
+  const clearError = useEffectEvent(() => {
+    if (error) {
+      arming.reset();
+    }
+  });
+  useEffect(() => clearError(), [panel.state]);
 
   return (
     <>
