@@ -1,55 +1,56 @@
 // Pages through History in both directions, within the bounded event cache.
 
-import { useCallback, useLayoutEffect } from 'react';
-import { HISTORY_PAGE_SIZE, type EventPages } from '../cache/eventCache';
+import { HISTORY_PAGE_SIZE } from '../cache/eventCache';
 import { getEventsKey } from '../cache/queryKeys';
 import type { EventFilter } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
 import { useEvents } from './useEvents';
 
+type EventsQuery = ReturnType<typeof useEvents>;
+
 export interface EventHistory {
-  query: ReturnType<typeof useEvents>;
+  query: EventsQuery;
   loadOlderEvents: () => void;
   loadNewerEvents: () => void;
-  /** Restarts at the first page if paging has dropped it from the cache. */
+  /** Drops the loaded pages and restarts at the first. */
   showLatestEvents: () => void;
 }
 
-export function useEventHistory({ panelId, type }: EventFilter): EventHistory {
+const JOIN_RUNNING_FETCH = { cancelRefetch: false };
+
+/** Cancelling a running refetch for another page could hide a new event. */
+async function waitForRefetch(query: EventsQuery): Promise<void> {
+  if (query.isRefetching) {
+    await query.refetch(JOIN_RUNNING_FETCH);
+  }
+}
+
+export function useEventHistory(filter: EventFilter): EventHistory {
   const { queryClient } = useSessionScope();
-  const query = useEvents({ panelId, type });
+  const query = useEvents(filter);
 
-  const showLatestEvents = useCallback(() => {
-    const queryKey = getEventsKey({ panelId, type }, HISTORY_PAGE_SIZE);
-    const cached = queryClient.getQueryData<EventPages>(queryKey);
-    if (cached?.pageParams[0]?.length) {
-      void queryClient.resetQueries({ queryKey, exact: true });
+  async function loadOlderEvents(): Promise<void> {
+    if (query.hasNextPage) {
+      await waitForRefetch(query);
+      await query.fetchNextPage(JOIN_RUNNING_FETCH);
     }
-  }, [queryClient, panelId, type]);
-  useLayoutEffect(showLatestEvents, [showLatestEvents]);
+  }
 
-  /** Waits for a running refetch: cancelling it could hide a new event. */
-  async function loadPage(
-    fetchPage: typeof query.fetchNextPage
-  ): Promise<void> {
-    if (query.isRefetching) {
-      await query.refetch({ cancelRefetch: false });
+  async function loadNewerEvents(): Promise<void> {
+    if (query.hasPreviousPage) {
+      await waitForRefetch(query);
+      await query.fetchPreviousPage(JOIN_RUNNING_FETCH);
     }
-    await fetchPage({ cancelRefetch: false });
   }
 
   return {
     query,
-    showLatestEvents,
-    loadOlderEvents() {
-      if (query.hasNextPage) {
-        void loadPage(query.fetchNextPage);
-      }
-    },
-    loadNewerEvents() {
-      if (query.hasPreviousPage) {
-        void loadPage(query.fetchPreviousPage);
-      }
-    },
+    loadOlderEvents: () => void loadOlderEvents(),
+    loadNewerEvents: () => void loadNewerEvents(),
+    showLatestEvents: () =>
+      void queryClient.resetQueries({
+        queryKey: getEventsKey(filter, HISTORY_PAGE_SIZE),
+        exact: true,
+      }),
   };
 }

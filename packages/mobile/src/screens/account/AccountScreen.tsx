@@ -1,0 +1,82 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import type { ReactElement } from 'react';
+import {
+  LargeTitle,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useAlarmChecks } from '../../hooks/useAlarmChecks';
+import type { TabScreenProps } from '../../navigation/types';
+import { useAppearance } from '../../theme';
+import { ConnectionNotice } from '../panels/ConnectionNotice';
+import { AccountActions } from './AccountActions';
+import { describeVerdict } from './alarmCheck/describeVerdict';
+import { HelpNote } from './HelpNote';
+import { IdentityCard } from './IdentityCard';
+import { PermissionRow } from './PermissionRow';
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function AccountScreen({
+  navigation,
+}: TabScreenProps<'Account'>): ReactElement {
+  const account = useAccount();
+  const { appearance, setAppearance } = useAppearance();
+  const { report } = useAlarmChecks();
+  const verdict = report && describeVerdict(report);
+
+  return (
+    <Screen>
+      <LargeTitle title="Account" />
+      <ConnectionNotice />
+      <IdentityCard account={account} />
+      <ListGroup>
+        <ListRow
+          icon={UserPen}
+          title="Display name"
+          isDisabled={account.data === undefined}
+          onPress={() => navigation.navigate('DisplayName')}
+        />
+        <ListRow
+          icon={Smartphone}
+          title="Signed-in phones"
+          onPress={() => navigation.navigate('SignedInPhones')}
+        />
+      </ListGroup>
+
+      <SectionHeader title="Alarms on this phone" />
+      <ListGroup>
+        <PermissionRow />
+        <ListRow
+          icon={BellRing}
+          title="Alarm check"
+          value={verdict?.summary}
+          valueTone={verdict?.tone}
+          onPress={() => navigation.navigate('AlarmCheck')}
+        />
+      </ListGroup>
+
+      <SectionHeader title="Appearance" />
+      <SegmentedControl
+        label="Appearance"
+        options={APPEARANCE_OPTIONS}
+        value={appearance}
+        onChange={setAppearance}
+      />
+
+      <SectionHeader title="Help" />
+      <HelpNote />
+      <AccountActions />
+    </Screen>
+  );
+}

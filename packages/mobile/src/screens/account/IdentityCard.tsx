@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, ListSkeleton, Text } from '../../components';
+import type { useAccount } from '../../hooks/useAccount';
+import { spacing } from '../../theme';
+import { Avatar } from '../shared/Avatar';
+import { RetryBanner } from '../shared/RetryBanner';
+
+interface Props {
+  account: ReturnType<typeof useAccount>;
+}
+
+export function IdentityCard({
+  account: { data: user, error, refetch },
+}: Props): ReactElement {
+  if (user === undefined) {
+    return error ? (
+      <RetryBanner
+        title="Couldn’t load your account"
+        error={error}
+        onRetry={refetch}
+      />
+    ) : (
+      <ListSkeleton rowCount={1} />
+    );
+  }
+  return (
+    <Card accessible style={styles.card}>
+      <Avatar name={user.displayName} size={56} />
+      <View style={styles.texts}>
+        <Text variant="title">{user.displayName}</Text>
+        <Text color="secondary" style={styles.email}>
+          {user.email}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+  email: { fontSize: 15 },
+});

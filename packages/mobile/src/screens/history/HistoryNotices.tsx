@@ -1,0 +1,67 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Footnote } from '../../components';
+import { useConnection } from '../../hooks/useConnection';
+import type { EventHistory } from '../../hooks/useEventHistory';
+import { usePanels } from '../../hooks/usePanels';
+import { spacing } from '../../theme';
+import { ConnectionNotice } from '../panels/ConnectionNotice';
+import { RetryBanner } from '../shared/RetryBanner';
+import { differsFromPhoneTime } from './panelTime';
+
+interface Props {
+  history: EventHistory;
+  panelId: string | undefined;
+}
+
+/** What qualifies the events below: their age, a gap, or their timezone. */
+export function HistoryNotices({
+  history: { query, showLatestEvents },
+  panelId,
+}: Props): ReactElement | null {
+  const { isOffline } = useConnection();
+  const { data: panels = [] } = usePanels();
+  if (query.data === undefined) {
+    return null;
+  }
+
+  const timezones = new Set(
+    panels
+      .filter(({ id }) => panelId === undefined || id === panelId)
+      .map(({ timezone }) => timezone)
+  );
+  const hasOtherTimezone =
+    query.data.length > 0 &&
+    [...timezones].some(timezone => differsFromPhoneTime(Date.now(), timezone));
+
+  return (
+    <View style={styles.notices}>
+      <ConnectionNotice />
+      {query.isRefetchError && !isOffline && (
+        <RetryBanner
+          title="Newer events may be missing"
+          error={query.error}
+          onRetry={query.refetch}
+        />
+      )}
+      {hasOtherTimezone && (
+        <Footnote>
+          Times are this phone’s. Open an event for the panel’s local time.
+        </Footnote>
+      )}
+      {query.hasPreviousPage && (
+        <Button
+          label="Latest events"
+          icon={ArrowUp}
+          variant="plain"
+          onPress={showLatestEvents}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingVertical: 2 },
+});

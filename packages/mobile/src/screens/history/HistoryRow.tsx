@@ -1,0 +1,46 @@
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EventRow, GroupItem, SectionHeader } from '../../components';
+import { formatDay } from '../../formatting/time';
+import { useServerTime } from '../../hooks/useConnection';
+import { spacing } from '../../theme';
+
+const DAY_LABEL_INTERVAL_MS = 60_000;
+
+interface Props extends ComponentProps<typeof EventRow> {
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+function DayHeader({ at }: { at: string }): ReactElement {
+  const now = useServerTime(DAY_LABEL_INTERVAL_MS);
+  return (
+    <View style={styles.dayHeader}>
+      <SectionHeader title={formatDay(at, now)} />
+    </View>
+  );
+}
+
+/**
+ * The day header is part of the row, so every list item has an event's id as
+ * its key and the scroll offset holds when pages are added or dropped.
+ */
+export const HistoryRow = memo(function HistoryRow({
+  isFirstOfDay,
+  isLastOfDay,
+  ...rowProps
+}: Props): ReactElement {
+  return (
+    <View style={isLastOfDay && styles.lastOfDay}>
+      {isFirstOfDay && <DayHeader at={rowProps.event.at} />}
+      <GroupItem isFirst={isFirstOfDay} isLast={isLastOfDay}>
+        <EventRow {...rowProps} />
+      </GroupItem>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  dayHeader: { paddingBottom: spacing.md },
+  lastOfDay: { paddingBottom: spacing.md },
+});

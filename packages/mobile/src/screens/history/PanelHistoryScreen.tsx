@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../components';
+import { usePanel } from '../../hooks/usePanels';
+import type { RootScreenProps } from '../../navigation/types';
+import type { EventType } from '../../services/types';
+import { spacing } from '../../theme';
+import { TypeFilter } from './HistoryFilters';
+import { HistoryLayout } from './HistoryLayout';
+
+export function PanelHistoryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PanelHistory'>): ReactElement {
+  const { panelId } = route.params;
+  const { data: panel } = usePanel(panelId);
+  const [type, setType] = useState<EventType>();
+  const isFocused = useIsFocused();
+  const isRemoved = panel === null;
+
+  // Panel home explains that the panel is gone.
+  useEffect(() => {
+    if (isRemoved && isFocused) {
+      navigation.goBack();
+    }
+  }, [isRemoved, isFocused, navigation]);
+
+  return (
+    <HistoryLayout
+      filter={{ panelId, type }}
+      hasPanelNames={false}
+      onClearFilters={type && (() => setType(undefined))}
+    >
+      <Text variant="title" numberOfLines={1} style={styles.panelName}>
+        {panel?.name}
+      </Text>
+      <TypeFilter value={type} onChange={setType} />
+    </HistoryLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  panelName: { flex: 1, minWidth: '35%', paddingLeft: spacing.xs },
+});

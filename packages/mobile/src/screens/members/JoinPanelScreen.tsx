@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button, DiscardGuard, Screen, TextField } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useAcceptInvite } from '../../hooks/useMembers';
+import { useRequestPassword } from '../../hooks/usePasswords';
+import type { RootScreenProps } from '../../navigation/types';
+import { getErrorMessage } from '../../services/errors';
+import { typography } from '../../theme';
+import { inviteCodeFormSchema } from '../../validation/schemas';
+import { Introduction } from '../shared/Introduction';
+
+export function JoinPanelScreen({
+  navigation,
+}: RootScreenProps<'JoinPanel'>): ReactElement {
+  const { data: user } = useAccount();
+  const requestPassword = useRequestPassword();
+  const { mutate, data: joinedPanel, isPending } = useAcceptInvite();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(inviteCodeFormSchema),
+    defaultValues: { code: '' },
+  });
+  const submitForm = handleSubmit(values => {
+    if (!isPending) {
+      mutate(values, {
+        onSuccess: ({ id }) => void requestPassword(id, 'joined'),
+        onError: error => setError('code', { message: getErrorMessage(error) }),
+      });
+    }
+  });
+
+  // Leaves after the render that turns the discard guard off.
+  useEffect(() => {
+    if (joinedPanel) {
+      navigation.replace('PanelHome', { panelId: joinedPanel.id });
+    }
+  }, [joinedPanel, navigation]);
+
+  return (
+    <Screen>
+      <Introduction
+        icon={Ticket}
+        title="Enter your invite code"
+        message={`Ask the panel’s owner to invite ${user?.email ?? 'you'}. The code arrives by email.`}
+      />
+      <TextField
+        control={control}
+        name="code"
+        label="Invite code"
+        placeholder="ABCD-EFGH"
+        autoFocus
+        keyboardType="ascii-capable"
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="join"
+        onSubmitEditing={() => void submitForm()}
+        style={styles.code}
+      />
+      <Button
+        label="Join panel"
+        isLoading={isPending}
+        onPress={() => void submitForm()}
+      />
+      <DiscardGuard hasChanges={formState.isDirty && !joinedPanel} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: typography.title.fontSize,
+    fontWeight: '600',
+    letterSpacing: 2,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '../../components';
+import { joinDetails } from '../../formatting/text';
+import type { Member, Role } from '../../services/types';
+import { Avatar } from '../shared/Avatar';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  member: 'Member',
+};
+
+interface Props {
+  member: Member;
+  isCurrentUser: boolean;
+  onPress: (member: Member) => void;
+}
+
+export function MemberRow({
+  member,
+  isCurrentUser,
+  onPress,
+}: Props): ReactElement {
+  const { displayName, email, role } = member;
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={isCurrentUser ? `${displayName} (you)` : displayName}
+      subtitle={joinDetails([ROLE_LABELS[role], email])}
+      onPress={isCurrentUser ? undefined : () => onPress(member)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ErrorState, ListSkeleton } from '../../components';
+import { getErrorMessage } from '../../services/errors';
+
+interface Props {
+  query: { error: Error | null; refetch: () => unknown };
+  errorTitle: string;
+  rowCount: number;
+}
+
+/** The error or loading state of a query that has no data yet. */
+export function QueryPlaceholder({
+  query,
+  errorTitle,
+  rowCount,
+}: Props): ReactElement {
+  return query.error ? (
+    <ErrorState
+      title={errorTitle}
+      message={getErrorMessage(query.error)}
+      onRetry={query.refetch}
+    />
+  ) : (
+    <ListSkeleton rowCount={rowCount} />
+  );
+}

@@ -1,0 +1,23 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components';
+import { getErrorMessage } from '../../services/errors';
+
+interface Props {
+  title: string;
+  error: Error;
+  onRetry: () => unknown;
+}
+
+/** The error state of one part of a screen. */
+export function RetryBanner({ title, error, onRetry }: Props): ReactElement {
+  return (
+    <Banner
+      tone="neutral"
+      icon={CircleAlert}
+      title={title}
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
