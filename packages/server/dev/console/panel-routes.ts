@@ -52,6 +52,21 @@ export function registerPanelRoutes(
     });
   }
 
+  const delayedSimNumbers = new Set<string>();
+
+  /** Holds the texts from `simNumber` while `isDelayed`, then delivers them. */
+  function setReportDelay(simNumber: string, isDelayed: boolean): void {
+    const { network } = simulator;
+    if (isDelayed) delayedSimNumbers.add(simNumber);
+    else delayedSimNumbers.delete(simNumber);
+    network.setInterceptor(text =>
+      text.direction === 'toServer' && delayedSimNumbers.has(text.simNumber)
+        ? 'hold'
+        : 'deliver'
+    );
+    for (const text of network.takeHeldTexts()) network.sendText(text);
+  }
+
   server.post('/api/panels', (request, reply) => {
     const options = newPanelSchema.parse(request.body);
     if (simulator.findPanel(options.simNumber)) {
@@ -75,6 +90,9 @@ export function registerPanelRoutes(
     'relay-mode',
     { relayMode: z.enum(RELAY_MODES) },
     (panel, body) => simulator.relay.setMode(panel.simNumber, body.relayMode)
+  );
+  registerInput('report-delay', { isDelayed: z.boolean() }, (panel, body) =>
+    setReportDelay(panel.simNumber, body.isDelayed)
   );
   registerInput('sensor-trips', { zone: zoneSchema }, (panel, body) =>
     panel.tripSensor(body.zone)
