@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 interface SystemDialogProps {
   title: string;
   children: ReactNode;
-  onClose(this: void): void;
+  onClose: () => void;
 }
 
 /** Represents another app in the foreground. */

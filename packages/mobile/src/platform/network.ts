@@ -1,4 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {
+  type NetInfoStateType,
+} from '@react-native-community/netinfo';
 import type { NetworkStatus, Unsubscribe } from './types';
 
 // By default NetInfo on iOS requests a Google URL every minute.
@@ -15,7 +17,7 @@ export const network: NetworkStatus = {
 
 /** Calls `listener` on a change between Wi-Fi, cellular and no network. */
 export function onNetworkTypeChange(listener: () => void): Unsubscribe {
-  let previousType: string | undefined;
+  let previousType: NetInfoStateType | undefined;
   return NetInfo.addEventListener(({ type }) => {
     const hasChanged = previousType !== undefined && type !== previousType;
     previousType = type;

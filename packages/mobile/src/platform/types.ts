@@ -73,7 +73,7 @@ export interface TimePickerProps {
   /** HH:mm */
   value: string;
   label: string;
-  onChange(value: string): void;
+  onChange: (value: string) => void;
 }
 
 export interface PlatformServices {
