@@ -63,6 +63,19 @@ describe('opening', () => {
     }
   );
 
+  it('opens for the tap that launched the app', async () => {
+    await renderApp({
+      setUp({ platform }) {
+        jest.spyOn(platform.push, 'onOpen').mockImplementationOnce(listener => {
+          listener(INTRUSION);
+          return jest.fn();
+        });
+      },
+    });
+
+    expect(queryHeading('Intrusion')).toBeOnTheScreen();
+  });
+
   it('opens one alert when an incoming alarm is also tapped', async () => {
     const { platform } = await raiseAlarm();
     platform.openNotification(INTRUSION);
