@@ -15,23 +15,19 @@ import { refreshQueries } from './queryClient';
 import { getEventsKey, queryKeys } from './queryKeys';
 
 export const HISTORY_PAGE_SIZE = 50;
-export const MAX_PAGE_COUNT = 10;
 export const LATEST_EVENT_COUNT = 100;
 
-/**
- * The cursors that lead to a page, empty for the first. The API pages in one
- * direction only, so the path is what finds a dropped page again.
- */
-type CursorPath = string[];
+/** Null for the first page. */
+type Cursor = string | null;
 
-type EventPages = InfiniteData<EventPage, CursorPath>;
+type EventPages = InfiniteData<EventPage, Cursor>;
 
 type EventsOptions = UseInfiniteQueryOptions<
   EventPage,
   Error,
   PanelEvent[],
   QueryKey,
-  CursorPath
+  Cursor
 >;
 
 /** A field that is missing on either side matches. */
@@ -59,7 +55,7 @@ function deriveFirstPage(
     .slice(0, pageSize);
   // Without a match, only a complete history proves that the list is empty.
   return items.length > 0 || latest?.nextCursor === null
-    ? { pages: [{ items, nextCursor: null }], pageParams: [[]] }
+    ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
     : undefined;
 }
 
@@ -80,13 +76,13 @@ export function getEventsOptions(
   return {
     queryKey: getEventsKey(filter, pageSize),
     queryFn: ({ pageParam }) =>
-      listEvents(api, { ...filter, cursor: pageParam.at(-1), limit: pageSize }),
-    initialPageParam: [],
-    getNextPageParam: ({ nextCursor }, _pages, path) =>
-      nextCursor === null ? undefined : [...path, nextCursor],
-    getPreviousPageParam: (_page, _pages, path) =>
-      path.length === 0 ? undefined : path.slice(0, -1),
-    maxPages: MAX_PAGE_COUNT,
+      listEvents(api, {
+        ...filter,
+        cursor: pageParam ?? undefined,
+        limit: pageSize,
+      }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
     initialData: () => deriveFirstPage(queryClient, filter, pageSize),
     initialDataUpdatedAt: 0,
     // A list off screen would miss events. It is seeded again instead.
@@ -108,6 +104,16 @@ export async function refreshEvents(
         matchesFilter(event, queryKey[1] as EventFilter),
     }),
   ]);
+}
+
+export function dropOlderPages(
+  queryClient: QueryClient,
+  filter: EventFilter
+): void {
+  queryClient.setQueryData<EventPages>(
+    getEventsKey(filter, HISTORY_PAGE_SIZE),
+    data => data && { pages: data.pages.slice(0, 1), pageParams: [null] }
+  );
 }
 
 export function removePanelEvents(

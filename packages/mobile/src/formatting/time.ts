@@ -31,17 +31,29 @@ export function formatTime(timestamp: Timestamp, timezone?: string): string {
 }
 
 /** "11 Jan 2027" */
-export function formatDate(timestamp: Timestamp): string {
+export function formatDate(timestamp: Timestamp, timezone?: string): string {
   return new Date(timestamp).toLocaleDateString(LOCALE, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
+    timeZone: timezone,
   });
 }
 
 /** "11 Jan 2027, 22:41" */
-export function formatDateTime(timestamp: Timestamp): string {
-  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+export function formatDateTime(
+  timestamp: Timestamp,
+  timezone?: string
+): string {
+  return `${formatDate(timestamp, timezone)}, ${formatTime(timestamp, timezone)}`;
+}
+
+/** Compares clock readings, since two timezone names can share an offset. */
+export function differsFromPhoneTime(
+  timestamp: Timestamp,
+  timezone: string
+): boolean {
+  return formatDateTime(timestamp, timezone) !== formatDateTime(timestamp);
 }
 
 /** "Today", "Yesterday", "9 Jan", or "9 Jan 2026" in another year. */

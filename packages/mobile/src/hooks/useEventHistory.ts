@@ -1,56 +1,55 @@
-// Pages through History in both directions, within the bounded event cache.
-
-import { HISTORY_PAGE_SIZE } from '../cache/eventCache';
-import { getEventsKey } from '../cache/queryKeys';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { dropOlderPages } from '../cache/eventCache';
 import type { EventFilter } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
 import { useEvents } from './useEvents';
 
-type EventsQuery = ReturnType<typeof useEvents>;
-
-export interface EventHistory {
-  query: EventsQuery;
-  loadOlderEvents: () => void;
-  loadNewerEvents: () => void;
-  /** Drops the loaded pages and restarts at the first. */
-  showLatestEvents: () => void;
-}
+export const MAX_UNFOCUSED_EVENT_COUNT = 500;
 
 const JOIN_RUNNING_FETCH = { cancelRefetch: false };
 
-/** Cancelling a running refetch for another page could hide a new event. */
-async function waitForRefetch(query: EventsQuery): Promise<void> {
-  if (query.isRefetching) {
-    await query.refetch(JOIN_RUNNING_FETCH);
-  }
+export interface EventHistory {
+  query: ReturnType<typeof useEvents>;
+  loadOlderEvents: () => void;
 }
 
-export function useEventHistory(filter: EventFilter): EventHistory {
+/**
+ * Each new event refetches every loaded page, so a long list shrinks to its
+ * first page when its screen loses focus, and then calls `onShrink`.
+ */
+export function useEventHistory(
+  { panelId, type }: EventFilter,
+  onShrink: () => void
+): EventHistory {
   const { queryClient } = useSessionScope();
-  const query = useEvents(filter);
+  const query = useEvents({ panelId, type });
+  const eventCount = useRef(0);
+  useLayoutEffect(() => {
+    eventCount.current = query.data?.length ?? 0;
+  });
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (eventCount.current > MAX_UNFOCUSED_EVENT_COUNT) {
+          dropOlderPages(queryClient, { panelId, type });
+          onShrink();
+        }
+      },
+      [queryClient, panelId, type, onShrink]
+    )
+  );
 
   async function loadOlderEvents(): Promise<void> {
-    if (query.hasNextPage) {
-      await waitForRefetch(query);
-      await query.fetchNextPage(JOIN_RUNNING_FETCH);
+    if (!query.hasNextPage) {
+      return;
     }
+    // Cancelling a running refetch for the next page could hide a new event.
+    if (query.isRefetching) {
+      await query.refetch(JOIN_RUNNING_FETCH);
+    }
+    await query.fetchNextPage(JOIN_RUNNING_FETCH);
   }
 
-  async function loadNewerEvents(): Promise<void> {
-    if (query.hasPreviousPage) {
-      await waitForRefetch(query);
-      await query.fetchPreviousPage(JOIN_RUNNING_FETCH);
-    }
-  }
-
-  return {
-    query,
-    loadOlderEvents: () => void loadOlderEvents(),
-    loadNewerEvents: () => void loadNewerEvents(),
-    showLatestEvents: () =>
-      void queryClient.resetQueries({
-        queryKey: getEventsKey(filter, HISTORY_PAGE_SIZE),
-        exact: true,
-      }),
-  };
+  return { query, loadOlderEvents: () => void loadOlderEvents() };
 }

@@ -6,11 +6,10 @@ import {
   EVENT_TYPES,
   formatEventZone,
 } from '../../formatting/events';
-import { formatDateTime } from '../../formatting/time';
+import { differsFromPhoneTime, formatDateTime } from '../../formatting/time';
 import { formatTimezone } from '../../formatting/timezones';
 import type { Panel, PanelEvent } from '../../services/types';
 import { spacing, useTheme } from '../../theme';
-import { differsFromPhoneTime, formatWeekdayTime } from './panelTime';
 
 interface Props {
   event: PanelEvent;
@@ -59,7 +58,7 @@ export function EventDetailSheet({
         {hasOtherTime && (
           <Detail
             label={`Panel time (${formatTimezone(panel.timezone)})`}
-            value={formatWeekdayTime(event.at, panel.timezone)}
+            value={formatDateTime(event.at, panel.timezone)}
           />
         )}
       </View>

@@ -1,5 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useScreenContentStyle } from '../../components';
 import { isSameDay } from '../../formatting/time';
@@ -17,8 +23,6 @@ import { HistoryRow } from './HistoryRow';
 
 /** Rows stay mounted within this many screen heights. */
 const WINDOW_SIZE = 7;
-/** A new event scrolls into view up to this scroll offset. */
-const AUTOSCROLL_OFFSET = 60;
 
 export interface EventListProps {
   filter: EventFilter;
@@ -41,7 +45,11 @@ export function EventList({
   const listRef = useRef<FlatList<PanelEvent>>(null);
   useScrollToTop(listRef);
 
-  const history = useEventHistory(filter);
+  const scrollToTop = useCallback(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    []
+  );
+  const history = useEventHistory(filter, scrollToTop);
   const { query } = history;
   const events = query.data ?? [];
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
@@ -78,16 +86,8 @@ export function EventList({
         windowSize={WINDOW_SIZE}
         onEndReached={history.loadOlderEvents}
         onEndReachedThreshold={2}
-        onStartReached={history.loadNewerEvents}
-        onStartReachedThreshold={2}
-        maintainVisibleContentPosition={{
-          minIndexForVisible: 0,
-          autoscrollToTopThreshold: query.hasPreviousPage
-            ? undefined
-            : AUTOSCROLL_OFFSET,
-        }}
         ListHeaderComponent={
-          <HistoryNotices history={history} panelId={filter.panelId} />
+          <HistoryNotices query={query} panelId={filter.panelId} />
         }
         ListEmptyComponent={
           query.data ? (

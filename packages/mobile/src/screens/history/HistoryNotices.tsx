@@ -1,25 +1,21 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Footnote } from '../../components';
+import { Footnote } from '../../components';
+import { differsFromPhoneTime } from '../../formatting/time';
 import { useConnection } from '../../hooks/useConnection';
 import type { EventHistory } from '../../hooks/useEventHistory';
 import { usePanels } from '../../hooks/usePanels';
 import { spacing } from '../../theme';
 import { ConnectionNotice } from '../panels/ConnectionNotice';
 import { RetryBanner } from '../shared/RetryBanner';
-import { differsFromPhoneTime } from './panelTime';
 
 interface Props {
-  history: EventHistory;
+  query: EventHistory['query'];
   panelId: string | undefined;
 }
 
 /** What qualifies the events below: their age, a gap, or their timezone. */
-export function HistoryNotices({
-  history: { query, showLatestEvents },
-  panelId,
-}: Props): ReactElement | null {
+export function HistoryNotices({ query, panelId }: Props): ReactElement | null {
   const { isOffline } = useConnection();
   const { data: panels = [] } = usePanels();
   if (query.data === undefined) {
@@ -46,22 +42,12 @@ export function HistoryNotices({
         />
       )}
       {hasOtherTimezone && (
-        <Footnote>
-          Times are this phone’s. Open an event for the panel’s local time.
-        </Footnote>
-      )}
-      {query.hasPreviousPage && (
-        <Button
-          label="Latest events"
-          icon={ArrowUp}
-          variant="plain"
-          onPress={showLatestEvents}
-        />
+        <Footnote>Times are in this phone’s timezone.</Footnote>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, paddingVertical: 2 },
+  notices: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -21,10 +21,7 @@ function DayHeader({ at }: { at: string }): ReactElement {
   );
 }
 
-/**
- * The day header is part of the row, so every list item has an event's id as
- * its key and the scroll offset holds when pages are added or dropped.
- */
+/** An event, below its day's header when it is the first of that day. */
 export const HistoryRow = memo(function HistoryRow({
   isFirstOfDay,
   isLastOfDay,

@@ -4,12 +4,14 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
   DiscardGuard,
+  IconCircle,
   Screen,
+  Text,
   TextField,
   useAnnouncement,
 } from '../../components';
@@ -20,7 +22,6 @@ import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
 import { emailFormSchema } from '../../validation/schemas';
 import { OwnerGate } from '../panels/OwnerGate';
-import { Introduction } from '../shared/Introduction';
 import { Note } from '../shared/Note';
 import { NoteAction } from '../shared/NoteAction';
 import { InviteCode } from './InviteCode';
@@ -40,8 +41,8 @@ function MemberRequirements({ panel, navigation }: Props): ReactElement {
       />
       <Note
         icon={MessageSquareText}
-        title="Texts work from a stored number only"
-        message="Without internet they can arm and disarm by text, but only if their number is stored on the panel."
+        title="Texts need a stored number"
+        message="Without internet they can arm and disarm by text, but only from a number stored on the panel."
       >
         <NoteAction
           label="Open Numbers"
@@ -75,12 +76,16 @@ function InviteForm(props: Props): ReactElement {
         key="sent"
         footer={<Button label="Done" onPress={() => navigation.goBack()} />}
       >
-        <Introduction
-          icon={MailCheck}
-          tone="success"
-          title="Invite sent"
-          message={`They sign in as ${invite.email}, choose Join panel and enter this code.`}
-        />
+        <View style={styles.heading}>
+          <IconCircle icon={MailCheck} tone="success" size={56} />
+          <Text variant="title" role="heading">
+            Invite sent
+          </Text>
+          <Text color="secondary" isCentered style={styles.instruction}>
+            They sign in as {invite.email}, choose Join panel and enter this
+            code.
+          </Text>
+        </View>
         <InviteCode invite={invite} />
         <MemberRequirements {...props} />
       </Screen>
@@ -126,5 +131,7 @@ export function InviteScreen({
 }
 
 const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  instruction: { maxWidth: '100%' },
   requirements: { gap: spacing.lg, marginTop: spacing.sm },
 });

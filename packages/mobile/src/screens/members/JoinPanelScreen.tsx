@@ -3,15 +3,21 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, DiscardGuard, Screen, TextField } from '../../components';
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  Screen,
+  TextField,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useAcceptInvite } from '../../hooks/useMembers';
 import { useRequestPassword } from '../../hooks/usePasswords';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/errors';
-import { typography } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { inviteCodeFormSchema } from '../../validation/schemas';
-import { Introduction } from '../shared/Introduction';
+import { Note } from '../shared/Note';
 
 export function JoinPanelScreen({
   navigation,
@@ -41,15 +47,11 @@ export function JoinPanelScreen({
 
   return (
     <Screen>
-      <Introduction
-        icon={Ticket}
-        title="Enter your invite code"
-        message={`Ask the panel’s owner to invite ${user?.email ?? 'you'}. The code arrives by email.`}
-      />
       <TextField
         control={control}
         name="code"
         label="Invite code"
+        hint="It is in the invite email from Wardline."
         placeholder="ABCD-EFGH"
         autoFocus
         keyboardType="ascii-capable"
@@ -65,12 +67,20 @@ export function JoinPanelScreen({
         isLoading={isPending}
         onPress={() => void submitForm()}
       />
+      <Card style={styles.note}>
+        <Note
+          icon={Ticket}
+          title="No code yet?"
+          message={`Ask the panel’s owner to invite ${user?.email ?? 'you'}. A code works only for the address it was sent to.`}
+        />
+      </Card>
       <DiscardGuard hasChanges={formState.isDirty && !joinedPanel} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: spacing.sm },
   code: {
     fontSize: typography.title.fontSize,
     fontWeight: '600',

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components';
-import { joinDetails } from '../../formatting/text';
 import type { Member, Role } from '../../services/types';
 import { Avatar } from '../shared/Avatar';
 
@@ -25,7 +24,8 @@ export function MemberRow({
     <ListRow
       leading={<Avatar name={displayName} />}
       title={isCurrentUser ? `${displayName} (you)` : displayName}
-      subtitle={joinDetails([ROLE_LABELS[role], email])}
+      subtitle={email}
+      value={role === 'owner' ? ROLE_LABELS.owner : undefined}
       onPress={isCurrentUser ? undefined : () => onPress(member)}
     />
   );

@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Footnote,
   ListGroup,
@@ -13,6 +14,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useInvites, useMembers } from '../../hooks/useMembers';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Member, Panel } from '../../services/types';
+import { spacing } from '../../theme';
 import { ConnectionNotice } from '../panels/ConnectionNotice';
 import { OwnerGate } from '../panels/OwnerGate';
 import { QueryPlaceholder } from '../shared/QueryPlaceholder';
@@ -80,14 +82,16 @@ function MemberList({
         settings, numbers and schedules, and decide who has access.
       </Footnote>
       <PendingInvites panelId={panel.id} invites={invites} />
-      <ListGroup>
-        <ListRow
-          icon={LogOut}
-          tone="danger"
-          title="Leave panel"
-          onPress={() => setIsLeaving(true)}
-        />
-      </ListGroup>
+      <View style={styles.leave}>
+        <ListGroup>
+          <ListRow
+            icon={LogOut}
+            tone="danger"
+            title="Leave panel"
+            onPress={() => setIsLeaving(true)}
+          />
+        </ListGroup>
+      </View>
       {openMember && (
         <MemberSheet
           key={openMember.userId}
@@ -118,3 +122,7 @@ export function MembersScreen({ navigation, route }: Props): ReactElement {
     </OwnerGate>
   );
 }
+
+const styles = StyleSheet.create({
+  leave: { marginTop: spacing.md },
+});

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -54,25 +55,15 @@ export function AlarmCallSetup(): ReactElement {
         <Note
           icon={BellOff}
           tone="warning"
-          title="A closed app gets no alarm notification"
-          message="iOS pauses Wardline when you leave it or lock the phone. An email follows after 30 seconds, but it may not wake you."
+          title="A closed app gets no alarms"
+          message="iOS pauses Wardline when you leave it or lock the phone, so no notification arrives. An email follows after 30 seconds, but it may not wake you."
         />
         <Note
           icon={PhoneCall}
           tone="primary"
           title="Store your number for alarm calls"
-          message="The panel then rings this phone, even when Wardline is closed. Save the panel as a contact and turn on Emergency Bypass for its ringtone, so that it also rings in silent mode."
+          message="The panel then rings this phone, even when Wardline is closed."
         />
-        <Note
-          icon={Moon}
-          title="Do Not Disturb can silence notifications"
-          message="Keep Time Sensitive Notifications on for Wardline, and allow them in each Focus. Wardline cannot check this for you."
-        >
-          <NoteAction
-            label="Open settings"
-            onPress={() => void notifications.openSettings('notifications')}
-          />
-        </Note>
       </Card>
       {panels.length > 0 && (
         <>
@@ -84,6 +75,24 @@ export function AlarmCallSetup(): ReactElement {
           </ListGroup>
         </>
       )}
+      <SectionHeader title="Silent mode and Focus" />
+      <Card style={styles.notes}>
+        <Note
+          icon={Volume2}
+          title="Let the panel’s call ring"
+          message="Save the panel’s number as a contact, and turn on Emergency Bypass for its ringtone."
+        />
+        <Note
+          icon={Moon}
+          title="Do Not Disturb can silence alarms"
+          message="Keep Time Sensitive Notifications on for Wardline, and allow them in each Focus. Wardline cannot check this for you."
+        >
+          <NoteAction
+            label="Open settings"
+            onPress={() => void notifications.openSettings('notifications')}
+          />
+        </Note>
+      </Card>
     </>
   );
 }
