@@ -6,10 +6,12 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { AppModule, type Dependencies } from './app.module.js';
 import type { Clock } from './clock/clock.js';
+import { createValidationError } from './common/api-error.js';
+import { sendError } from './common/error.filter.js';
 import { MAX_BODY_BYTES, SERVER_TIME_HEADER } from './common/http.js';
 import {
   createLogger,
@@ -24,10 +26,14 @@ export interface ApplicationOptions extends Omit<Dependencies, 'logger'> {
   logDestination?: DestinationStream;
 }
 
+function setCommonHeaders(reply: FastifyReply, clock: Clock): void {
+  reply.header(SERVER_TIME_HEADER, clock.getTime().toISOString());
+  reply.header('Cache-Control', 'no-store');
+}
+
 function addHooks(server: FastifyInstance, clock: Clock, logger: Logger): void {
   server.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.getTime().toISOString());
-    reply.header('Cache-Control', 'no-store');
+    setCommonHeaders(reply, clock);
     done();
   });
   // Logs the route's pattern only: a URL, header or body can hold a secret.
@@ -55,6 +61,18 @@ export async function createApplication({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    // The router's own answer quotes the URL. No hook or filter runs for it.
+    frameworkErrors: (
+      _error: Error,
+      _request: unknown,
+      reply: FastifyReply
+    ) => {
+      setCommonHeaders(reply, clock);
+      sendError(
+        reply,
+        createValidationError('url', 'is malformed or too long')
+      );
+    },
   });
   addHooks(adapter.getInstance(), clock, logger);
 

@@ -5,7 +5,10 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { isDatabaseUnavailable } from '../database/errors.js';
+import {
+  isDatabaseUnavailable,
+  isUserOrSessionDeleted,
+} from '../database/errors.js';
 import { Logger } from '../logging/logger.js';
 import { ApiError, createValidationError } from './api-error.js';
 import { MAX_BODY_BYTES } from './http.js';
@@ -28,7 +31,16 @@ function mapError(error: unknown): ApiError {
     return mapClientStatus(error.getStatus());
   if (isDatabaseUnavailable(error))
     return new ApiError('serviceUnavailable', 'The database is unavailable');
+  if (isUserOrSessionDeleted(error))
+    return new ApiError('unauthorized', 'The session ended during the request');
   return new ApiError('internalError', 'Internal server error');
+}
+
+export function sendError(
+  reply: FastifyReply,
+  { status, code, message, field }: ApiError
+): void {
+  void reply.status(status).send({ code, message, field });
 }
 
 /** Answers every error as `{ code, message, field? }`. */
@@ -37,12 +49,8 @@ export class ErrorFilter implements ExceptionFilter {
   constructor(private readonly logger: Logger) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const { status, code, message, field } = mapError(error);
-    if (status >= 500) this.logger.error({ error }, 'Request failed');
-    void host
-      .switchToHttp()
-      .getResponse<FastifyReply>()
-      .status(status)
-      .send({ code, message, field });
+    const apiError = mapError(error);
+    if (apiError.status >= 500) this.logger.error({ error }, 'Request failed');
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), apiError);
   }
 }

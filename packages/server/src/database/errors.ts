@@ -34,3 +34,13 @@ export function isTransactionConflict(error: unknown): boolean {
     (cause.code === DEADLOCK_DETECTED || cause.code === FOREIGN_KEY_VIOLATION)
   );
 }
+
+/** True when a row refers to a user or a session that no longer exists. */
+export function isUserOrSessionDeleted(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return (
+    cause instanceof pg.DatabaseError &&
+    cause.code === FOREIGN_KEY_VIOLATION &&
+    /_(users|sessions)_id_fk$/.test(cause.constraint ?? '')
+  );
+}
