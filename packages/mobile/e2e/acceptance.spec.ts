@@ -1,4 +1,5 @@
 // The product's acceptance checks, and its main job from start to end.
+import { readBody } from './support/Backend';
 import { expect, openPanelHome, test } from './support/fixtures';
 import {
   deleteAccount,
@@ -7,7 +8,9 @@ import {
   submitNewPanel,
   TEXT_FALLBACK_LABEL,
 } from './support/flows';
-import { readBody } from './support/Backend';
+
+// The other files run without animations.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
 test('a new user signs in, adds a panel, arms it, gets its alarm and disarms', async ({
   backend,

@@ -1,6 +1,6 @@
 import { readBody } from './support/Backend';
 import { expect, test } from './support/fixtures';
-import { submitInviteCode } from './support/flows';
+import { submitInviteCode, waitUntilStored } from './support/flows';
 
 test('an invited user joins with the emailed code and arms the panel', async ({
   backend,
@@ -48,6 +48,8 @@ test('takes the panel and its password from a removed member at once', async ({
   ownerPhone,
   panel,
 }) => {
+  await waitUntilStored(memberPhone, panel.name);
+
   await ownerPhone.openRows('Members', 'Sam');
   await ownerPhone.pressSheetButton('Remove from panel');
   await ownerPhone.pressSheetButton('Remove');

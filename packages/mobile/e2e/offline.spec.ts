@@ -33,12 +33,12 @@ test('shows cached panels on a cold start before any response arrives', async ({
   // Handlers that do nothing leave each request and socket unanswered.
   await phone.page.route(`${environment.apiUrl}/**`, () => undefined);
   await phone.page.routeWebSocket(/socket\.io/, () => undefined);
-  // A stopped clock keeps the app's request timeout from firing.
-  await phone.page.clock.install();
 
   await phone.launchApp();
 
   await expect(phone.getRow('Corner shop, Disarmed')).toBeVisible();
+  // This notice would mean that the app first waited for its request timeout.
+  await expect(phone.getText(/Last updated/)).toBeHidden();
 });
 
 for (const [operatingSystem, separator] of [

@@ -78,10 +78,6 @@ export class SimulatedPanel {
     return this.sendInput('texts', { from, text });
   }
 
-  startPairingMode(): Promise<void> {
-    return this.sendInput('pairing-mode', { masterCode: MASTER_CODE });
-  }
-
   resetToFactory(): Promise<void> {
     return this.sendInput('factory-reset', { masterCode: MASTER_CODE });
   }

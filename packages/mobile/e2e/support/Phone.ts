@@ -14,13 +14,12 @@ export interface PhoneOptions {
   settings?: Partial<PreviewSettings>;
 }
 
-/** Returns the localStorage entries that the preview's stand-ins read. */
-export function createStorageEntries({
-  session,
-  panels = [],
-  settings = {},
-}: PhoneOptions): { name: string; value: string }[] {
-  return Object.entries({
+/** Writes the entries that the preview's stand-ins read, at the first launch only. */
+export async function seedStorage(
+  page: Page,
+  { session, panels = [], settings = {} }: PhoneOptions
+): Promise<void> {
+  const valuesByKey = {
     'preview.settings': settings,
     ...(session && {
       'secureStore.session': { token: session.token, userId: session.userId },
@@ -28,7 +27,13 @@ export function createStorageEntries({
         panels.map(({ id }) => [id, PANEL_PASSWORD])
       ),
     }),
-  }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  };
+  await page.addInitScript(entries => {
+    if (location.protocol !== 'http:' || localStorage.length > 0) return;
+    for (const [key, value] of entries) {
+      localStorage.setItem(key, JSON.stringify(value));
+    }
+  }, Object.entries(valuesByKey));
 }
 
 export class Phone {

@@ -1,5 +1,6 @@
 // One dev server with its own database, and a preview that is built for it.
 import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, preview, type InlineConfig, type PreviewServer } from 'vite';
@@ -32,7 +33,7 @@ async function startPreview(
     mode: 'development',
     logLevel: 'error',
     build: { outDir: outputDirectory, reportCompressedSize: false },
-    preview: { host: HOST, port: await findFreePort() },
+    preview: { host: HOST, port: 0 },
   };
   await build(config);
   return preview(config);
@@ -46,7 +47,8 @@ export async function startEnvironment(): Promise<Environment> {
     apiUrl.origin,
     join(directory, 'preview')
   );
-  const previewUrl = `http://${HOST}:${previewServer.config.preview.port}`;
+  const { port } = previewServer.httpServer.address() as AddressInfo;
+  const previewUrl = `http://${HOST}:${port}`;
   const database = await createEmptyDatabase();
   const server = startProcess(
     process.execPath,

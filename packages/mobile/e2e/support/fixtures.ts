@@ -8,7 +8,7 @@ import {
 } from './Backend';
 import { DevConsole } from './DevConsole';
 import { startEnvironment, type Environment } from './environment';
-import { createStorageEntries, Phone, type PhoneOptions } from './Phone';
+import { Phone, seedStorage, type PhoneOptions } from './Phone';
 
 /** Chromium logs these for each refused request and each request while offline. */
 const NETWORK_ERROR_PATTERN =
@@ -86,14 +86,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const logOffset = environment.getServerOutput().length;
     const pageErrors: string[] = [];
     await use(async (options = {}) => {
-      const localStorage = createStorageEntries(options);
-      const context = await browser.newContext({
-        storageState: {
-          cookies: [],
-          origins: [{ origin: previewUrl, localStorage }],
-        },
-      });
-      const page = await context.newPage();
+      const page = await browser.newPage();
+      await seedStorage(page, options);
       collectErrors(page, pageErrors);
       return new Phone(page, previewUrl);
     });
