@@ -1,0 +1,312 @@
+import { describe, expect } from 'vitest';
+import { DEFAULT_MASTER_CODE } from '../../dev/simulator/index.js';
+import {
+  getOutcome,
+  it as baseIt,
+  PAIR_REQUEST,
+  PASSWORD,
+  repeatRequest,
+  SIM_NUMBER,
+} from '../support/fixtures.js';
+
+const it = baseIt.extend({
+  unpairedDevice: ({ environment }, provide) =>
+    provide(
+      environment.simulator.addPanel({
+        simNumber: SIM_NUMBER,
+        password: PASSWORD,
+      })
+    ),
+});
+
+describe('an unpaired panel', () => {
+  it.beforeEach(({ unpairedDevice }) => {
+    expect(unpairedDevice.getState().pairing).toBeNull();
+  });
+
+  it('is saved with the user as owner when it acknowledges', async ({
+    owner,
+  }) => {
+    const command = await owner.runCommand('POST /panels', PAIR_REQUEST);
+
+    expect(command).toMatchObject({ type: 'pair', status: 'acked' });
+    expect(await owner.call('GET /panels')).toMatchObject([
+      {
+        id: command.panelId,
+        name: 'Home',
+        siteType: 'home',
+        simNumber: SIM_NUMBER,
+        role: 'owner',
+        state: 'disarmed',
+        exitDelaySec: 30,
+        isPaired: true,
+      },
+    ]);
+  });
+
+  it("takes the phone's timezone", async ({ owner, unpairedDevice }) => {
+    await owner.runCommand('POST /panels', {
+      ...PAIR_REQUEST,
+      timezone: 'europe/berlin',
+    });
+
+    expect(unpairedDevice.getState().settings.timezone).toBe('Europe/Berlin');
+  });
+
+  it('has its provisional key confirmed', async ({ owner, unpairedDevice }) => {
+    await owner.runCommand('POST /panels', PAIR_REQUEST);
+
+    expect(unpairedDevice.getState()).toMatchObject({
+      pairing: { key: expect.any(String) },
+      provisionalPairing: null,
+    });
+  });
+
+  it('reaches the socket before its acknowledged command', async ({
+    owner,
+  }) => {
+    const socket = await owner.connectSocket();
+    await owner.runCommand('POST /panels', PAIR_REQUEST);
+
+    const events = socket.receivedEvents;
+    const ackIndex = events.findIndex(
+      ({ payload }) => payload.status === 'acked'
+    );
+    expect(events.slice(0, ackIndex).map(({ name }) => name)).toContain(
+      'panel.changed'
+    );
+  });
+
+  it('refuses a wrong password', async ({ owner }) => {
+    const command = await owner.runCommand('POST /panels', {
+      ...PAIR_REQUEST,
+      commandText: '9999 PAIR',
+    });
+
+    expect(command).toMatchObject({
+      status: 'failed',
+      error: 'wrongPassword',
+      panelId: null,
+    });
+    expect(await owner.call('GET /panels')).toEqual([]);
+  });
+
+  it('is not saved when the relay refuses', async ({ environment, owner }) => {
+    environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
+
+    expect(await owner.call('POST /panels', PAIR_REQUEST)).toMatchObject({
+      status: 'failed',
+      error: 'relayRefused',
+    });
+    expect(await owner.call('GET /panels')).toEqual([]);
+  });
+
+  it.for([
+    [119, 'sent'],
+    [120, 'timedOut'],
+  ])(
+    'that is silent for %i s leaves the command %s',
+    async ([seconds, status], { environment, owner }) => {
+      environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
+      const command = await owner.call('POST /panels', PAIR_REQUEST);
+      await environment.advanceTime(seconds);
+
+      expect(await owner.getCommand(command)).toMatchObject({
+        status,
+        panelId: null,
+      });
+      expect(await owner.call('GET /panels')).toEqual([]);
+    }
+  );
+
+  it('is not saved by an acknowledgement after the timeout', async ({
+    environment,
+    owner,
+  }) => {
+    const reports = await environment.holdReports(() =>
+      owner.call('POST /panels', PAIR_REQUEST)
+    );
+    await environment.advanceTime(120);
+    await environment.deliverTexts(reports);
+
+    expect(await owner.call('GET /panels')).toEqual([]);
+  });
+
+  it('is not saved by a late acknowledgement that precedes the sweep', async ({
+    environment,
+    owner,
+  }) => {
+    const reports = await environment.holdReports(() =>
+      owner.call('POST /panels', PAIR_REQUEST)
+    );
+    environment.clock.advanceTime(120_000);
+    await environment.deliverTexts(reports);
+
+    expect(await owner.call('GET /panels')).toEqual([]);
+  });
+
+  it('pairs on a retry after a late acknowledgement', async ({
+    environment,
+    owner,
+  }) => {
+    const reports = await environment.holdReports(() =>
+      owner.call('POST /panels', PAIR_REQUEST)
+    );
+    await environment.advanceTime(120);
+    await environment.deliverTexts(reports);
+
+    expect(await owner.runCommand('POST /panels', PAIR_REQUEST)).toMatchObject({
+      status: 'acked',
+    });
+    expect(await owner.call('GET /panels')).toHaveLength(1);
+  });
+
+  it('is saved once when the acknowledgement arrives twice', async ({
+    environment,
+    owner,
+  }) => {
+    await environment.interceptTexts('toServer', 'duplicate', () =>
+      owner.call('POST /panels', PAIR_REQUEST)
+    );
+
+    expect(await owner.call('GET /panels')).toMatchObject([{ isPaired: true }]);
+  });
+
+  it('has an alarm recovered that overtook the acknowledgement', async ({
+    environment,
+    owner,
+    unpairedDevice,
+  }) => {
+    const reports = await environment.holdReports(async () => {
+      await owner.call('POST /panels', PAIR_REQUEST);
+      unpairedDevice.tripTamperSwitch();
+    });
+    await environment.deliverTexts(reports.toReversed());
+
+    expect(await owner.listEvents()).toMatchObject([{ type: 'tamper' }]);
+  });
+
+  it('takes one pairing at a time', async ({
+    environment,
+    owner,
+    nonMember,
+  }) => {
+    environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
+    await owner.call('POST /panels', PAIR_REQUEST);
+
+    const response = await nonMember.request('POST /panels', PAIR_REQUEST);
+    expect(getOutcome(response)).toBe('409 pairingInFlight');
+  });
+});
+
+describe('a paired panel', () => {
+  it('cannot be paired by someone who knows only the password', async ({
+    member,
+  }) => {
+    const command = await member.runCommand('POST /panels', PAIR_REQUEST);
+
+    expect(command).toMatchObject({
+      status: 'failed',
+      error: 'notInPairingMode',
+    });
+    expect(await member.call('GET /panels')).toMatchObject([
+      { role: 'member', isPaired: true },
+    ]);
+  });
+
+  it("obeys its owner after someone else's refused pairing", async ({
+    owner,
+    nonMember,
+    panel,
+  }) => {
+    await nonMember.runCommand('POST /panels', PAIR_REQUEST);
+
+    expect(await owner.sendCommand(panel, 'arm')).toMatchObject({
+      status: 'acked',
+    });
+  });
+});
+
+describe('a panel record that a new pairing displaces', () => {
+  it.beforeEach(async ({ owner, nonMember, panel }) => {
+    await owner.sendCommand(panel, 'arm');
+    panel.device.startPairingMode(DEFAULT_MASTER_CODE);
+    await nonMember.runCommand('POST /panels', PAIR_REQUEST);
+  });
+
+  it('becomes unknown and unpaired', async ({ owner, panel }) => {
+    expect(await owner.getPanel(panel)).toMatchObject({
+      state: 'unknown',
+      isPaired: false,
+    });
+  });
+
+  it('keeps its history and gets an offline event', async ({ owner }) => {
+    expect(await owner.listEvents()).toMatchObject([
+      { type: 'offline' },
+      { type: 'armed' },
+    ]);
+  });
+
+  it('gets none of the later events', async ({ owner, nonMember, panel }) => {
+    await panel.raiseAlarm();
+
+    expect(await owner.listEvents('type=intrusion')).toEqual([]);
+    expect(await nonMember.listEvents()).toMatchObject([{ type: 'intrusion' }]);
+  });
+
+  it('takes no command', async ({ owner, panel }) => {
+    const response = await owner.requestCommand(panel, 'disarm');
+    expect(getOutcome(response)).toBe('409 panelNotPaired');
+  });
+
+  it('is deleted without unpairing the panel', async ({
+    environment,
+    owner,
+    panel,
+  }) => {
+    await owner.call(`DELETE ${panel.path}`);
+
+    expect(environment.getSentTexts(SIM_NUMBER, 'UNPAIR')).toEqual([]);
+  });
+});
+
+describe('the limit of pairings', () => {
+  it('is 10 an hour per SIM number', async ({
+    environment,
+    owner,
+    nonMember,
+  }) => {
+    environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
+
+    const outcomes = await repeatRequest(11, index =>
+      (index % 2 ? owner : nonMember).request('POST /panels', PAIR_REQUEST)
+    );
+    expect(outcomes).toEqual([...Array(10).fill('202'), '429 rateLimited']);
+  });
+
+  it('is 20 an hour per user', async ({ owner }) => {
+    const outcomes = await repeatRequest(21, index =>
+      owner.request('POST /panels', {
+        ...PAIR_REQUEST,
+        simNumber: `+316000000${10 + index}`,
+      })
+    );
+    expect(outcomes).toEqual([...Array(20).fill('202'), '429 rateLimited']);
+  });
+});
+
+it.for([
+  ['', '202'],
+  ['44, +31', '202'],
+  ['44,1', '400 countryNotAllowed simNumber'],
+])(
+  'with ALLOWED_COUNTRY_CODES="%s" answers a +31 number with %s',
+  async ([ALLOWED_COUNTRY_CODES, expected], { environment, owner }) => {
+    await environment.restartServer({ ALLOWED_COUNTRY_CODES });
+
+    expect(getOutcome(await owner.request('POST /panels', PAIR_REQUEST))).toBe(
+      expected
+    );
+  }
+);
