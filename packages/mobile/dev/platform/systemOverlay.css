@@ -1,8 +1,6 @@
 .system-overlay {
-  position: absolute;
-  inset: 0;
-  z-index: 1000;
-  pointer-events: none;
+  /* A box over the app would keep axe from measuring its contrast. */
+  display: contents;
   color-scheme: light dark;
   color: light-dark(#111114, #ffffff);
   font:
@@ -27,6 +25,8 @@
 .system-banners {
   position: absolute;
   inset: var(--safe-area-top, 0) 0 auto;
+  z-index: 1000;
+  pointer-events: none;
   display: grid;
   gap: 6px;
   padding: 8px;
@@ -75,11 +75,11 @@
 .system-backdrop {
   position: absolute;
   inset: 0;
+  z-index: 1000;
   display: grid;
   align-items: center;
   padding: 24px;
   background: rgb(0 0 0 / 45%);
-  pointer-events: auto;
 }
 
 .system-dialog {
