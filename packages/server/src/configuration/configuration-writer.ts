@@ -14,6 +14,13 @@ import type { PanelChanges } from '../panels/panel-writer.js';
 import type { Report, StoredNumber } from '../protocol/index.js';
 import type { ContactNumber } from './configuration.dto.js';
 
+/** Marks the lists as unknown, so that each poll requests them. */
+export const IMPORT_PENDING: PanelChanges = {
+  alarmCallNumberCount: null,
+  smsNumberCount: null,
+  scheduleCount: null,
+};
+
 function findLabel(
   labelledNumbers: ContactNumber[],
   { kind, number }: StoredNumber

@@ -4,6 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { Clock } from '../clock/clock.js';
 import { CommandLifecycle } from '../commands/command-lifecycle.js';
 import { SignedTextSender } from '../commands/signed-text-sender.js';
+import { IMPORT_PENDING } from '../configuration/configuration-writer.js';
 import {
   getOnlyRow,
   type Queries,
@@ -35,9 +36,7 @@ const RESET_BY_PAIRING = {
   siteTypeSequence: 0,
   numbersSequence: 0,
   schedulesSequence: 0,
-  alarmCallNumberCount: null,
-  smsNumberCount: null,
-  scheduleCount: null,
+  ...IMPORT_PENDING,
 };
 
 interface Offer {

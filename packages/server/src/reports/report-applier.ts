@@ -5,7 +5,10 @@ import { Clock } from '../clock/clock.js';
 import { CommandLifecycle } from '../commands/command-lifecycle.js';
 import { SignedTextSender } from '../commands/signed-text-sender.js';
 import { CONFIG, type Config } from '../config/config.js';
-import { storeConfiguration } from '../configuration/configuration-writer.js';
+import {
+  IMPORT_PENDING,
+  storeConfiguration,
+} from '../configuration/configuration-writer.js';
 import type { Queries, Transaction } from '../database/database.js';
 import {
   commands,
@@ -19,7 +22,11 @@ import {
   getNextPollTime,
   getUpgradeProgress,
 } from '../supervision/deadlines.js';
-import { listSkippedSequences, recordSequence } from './sequences.js';
+import {
+  isGapUnrecoverable,
+  listSkippedSequences,
+  recordSequence,
+} from './sequences.js';
 
 /** Ignores a command of another panel: a panel can answer only its own. */
 async function findAnsweredCommand(
@@ -76,7 +83,10 @@ export class ReportApplier {
       report,
       payload
     );
+    // A report that RESEND cannot recover may have changed the configuration.
+    const needsImport = isGapUnrecoverable(panel.snapshotSequence, sequence);
     const view = await this.panelWriter.updatePanel(transaction, panel.id, {
+      ...(needsImport && IMPORT_PENDING),
       ...configuration,
       ...this.getSnapshotChanges(
         { ...panel, ...configuration },
@@ -103,6 +113,11 @@ export class ReportApplier {
       this.sender.sendAfterCommit(transaction, panel, {
         type: 'resend',
         sequences,
+      });
+    if (needsImport)
+      this.sender.sendAfterCommit(transaction, panel, {
+        type: 'status',
+        includeConfiguration: true,
       });
   }
 

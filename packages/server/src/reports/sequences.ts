@@ -39,6 +39,11 @@ export function listSkippedSequences(
   return Array.from({ length: latest - first }, (_, index) => first + index);
 }
 
+/** True when the panel no longer retains a report after `previous` and before `latest`. */
+export function isGapUnrecoverable(previous: number, latest: number): boolean {
+  return latest - previous > RETAINED_REPORT_COUNT;
+}
+
 export async function findMissingSequences(
   queries: Queries,
   panel: PanelRow

@@ -1,5 +1,11 @@
 import { describe, expect } from 'vitest';
-import { getOutcome, it, PASSWORD, SIM_NUMBER } from '../support/fixtures.js';
+import {
+  getOutcome,
+  HOUR_SEC,
+  it,
+  PASSWORD,
+  SIM_NUMBER,
+} from '../support/fixtures.js';
 
 const STORED_NUMBER = { kind: 'alarmCall', slot: 1, number: '+31612345678' };
 const CONTACT = { ...STORED_NUMBER, label: 'Café ☕' };
@@ -134,6 +140,22 @@ describe('a late acknowledgement', () => {
 
     expect(await listNumbers(owner, panel)).toEqual([]);
   });
+});
+
+it('imports the lists again when an acknowledgement is lost beyond RESEND', async ({
+  environment,
+  owner,
+  panel,
+}) => {
+  // As with a SIM without credit: the panel receives texts and sends none.
+  await environment.interceptTexts('toServer', 'drop', async () => {
+    await owner.saveList(panel, 'numbers', [CONTACT]);
+    for (let count = 0; count < 19; count++)
+      await environment.advanceTime(HOUR_SEC);
+  });
+  await environment.advanceTime(HOUR_SEC);
+
+  expect(await listNumbers(owner, panel)).toMatchObject([STORED_NUMBER]);
 });
 
 it('imports the numbers that a new panel already holds', async ({ owner }) => {
