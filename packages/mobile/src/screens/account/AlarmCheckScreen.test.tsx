@@ -114,12 +114,13 @@ describe('Alarm check', () => {
     expect(screen.getByText('Test alarm arrived in 1.2 s')).toBeTruthy();
   });
 
-  it('says when the test alarm never arrives', async () => {
+  it('is not ready when the test alarm never arrives', async () => {
     await openAlarmCheck();
     await pressControl('Send a test alarm');
     await advanceTime(TEST_ALARM_TIMEOUT_MS);
 
     expect(screen.getByText(ERROR_MESSAGES.testAlarmTimedOut)).toBeTruthy();
+    expect(screen.queryByText(READY)).toBeNull();
   });
 });
 

@@ -8,7 +8,6 @@ import {
   ListRow,
   Screen,
   SectionHeader,
-  Text,
 } from '../../components';
 import { formatDate, formatRelativeTime } from '../../formatting/time';
 import { useRevokeSession, useSessions } from '../../hooks/useAccount';
@@ -35,11 +34,8 @@ function OtherPhoneRow({ session, onPress }: RowProps): ReactElement {
       title={session.deviceName}
       subtitle={`${lastUse}\nSigned in ${formatDate(session.createdAt)}`}
       label={`Sign out ${session.deviceName}, ${lastUse}`}
-      trailing={
-        <Text variant="captionStrong" color="danger">
-          Sign out
-        </Text>
-      }
+      value="Sign out"
+      valueTone="danger"
       onPress={onPress}
     />
   );

@@ -30,5 +30,11 @@ export function HistoryLayout({
 
 const styles = StyleSheet.create({
   header: { flexGrow: 0, gap: spacing.xs, paddingBottom: spacing.xs },
-  filters: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
 });

@@ -10,9 +10,9 @@ import {
 } from '../../../components';
 import type { AlarmReport } from '../../../hooks/useAlarmChecks';
 import { useTestAlarm } from '../../../hooks/useNotifications';
-import { getErrorMessage } from '../../../services/errors';
+import { getErrorMessage, hasErrorCode } from '../../../services/errors';
 import { gradients, onGradient, radius, spacing } from '../../../theme';
-import { describeVerdict } from './describeVerdict';
+import { describeVerdict, LOST_TEST_VERDICT } from './describeVerdict';
 
 interface ResultProps {
   durationMs: number;
@@ -44,8 +44,14 @@ function TestResult({
 
 /** Answers "will this phone wake me?" and runs the test that proves it. */
 export function VerdictCard({ report }: { report: AlarmReport }): ReactElement {
-  const { icon: Icon, tone, label, message } = describeVerdict(report);
   const { mutate, isPending, data: result, error } = useTestAlarm();
+  const isTestLost = hasErrorCode(error, 'testAlarmTimedOut');
+  const {
+    icon: Icon,
+    tone,
+    label,
+    message,
+  } = isTestLost ? LOST_TEST_VERDICT : describeVerdict(report);
   const accent = onGradient.accents[tone];
   useAnnouncement(label);
 

@@ -8,14 +8,21 @@ import type { AlarmReport } from '../../../hooks/useAlarmChecks';
 
 interface VerdictDescription extends Presentation {
   message: string;
-  /** Short enough for the value of a list row. */
-  summary: string;
 }
 
+/** Replaces any verdict: a lost test push outweighs the checks. */
+export const LOST_TEST_VERDICT: VerdictDescription = {
+  icon: BellOff,
+  tone: 'warning',
+  label: 'This phone may not wake you',
+  message: 'Check your connection, then send the test again.',
+};
+
+/** `summary` is short enough for the value of a list row. */
 export function describeVerdict({
   verdict,
   failedCount,
-}: AlarmReport): VerdictDescription {
+}: AlarmReport): VerdictDescription & { summary: string } {
   switch (verdict) {
     case 'ready':
       return {

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import {
-  Banner,
   EventRow,
   ListGroup,
   ListRow,
@@ -12,8 +10,8 @@ import {
 } from '../../../components';
 import { useRecentEvents } from '../../../hooks/useEvents';
 import type { RootNavigation } from '../../../navigation/types';
-import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
+import { RetryBanner } from '../../shared/RetryBanner';
 
 interface Props {
   panel: Panel;
@@ -23,12 +21,10 @@ function EventList({ panel }: Props): ReactElement {
   const { data: events, error, refetch } = useRecentEvents(panel.id);
   if (events === undefined) {
     return error ? (
-      <Banner
-        tone="neutral"
-        icon={CircleAlert}
+      <RetryBanner
         title="Couldn’t load the events"
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: () => void refetch() }}
+        error={error}
+        onRetry={refetch}
       />
     ) : (
       <ListSkeleton rowCount={3} />
