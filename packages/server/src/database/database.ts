@@ -1,7 +1,9 @@
 import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { BackgroundTasks } from '../common/background-tasks.js';
+import { computeHash } from '../common/hash.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Logger } from '../logging/logger.js';
 import {
@@ -11,10 +13,16 @@ import {
 } from './errors.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 3;
+/** Shorter than the app's 15 s request timeout, so the user sees the cause. */
+const QUERY_TIMEOUT_MS = 10_000;
 
 export const CONNECTION_OPTIONS: pg.ClientConfig = {
   connectionTimeoutMillis: 3000,
-  query_timeout: 30_000,
+  query_timeout: QUERY_TIMEOUT_MS,
+  // PostgreSQL enforces these two, so a connection that it cannot tell from a
+  // live one neither waits for a panel's lock forever nor holds it forever.
+  statement_timeout: QUERY_TIMEOUT_MS,
+  idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
 };
@@ -40,10 +48,55 @@ export function cacheStatement<Statement extends object>(
   };
 }
 
+/**
+ * Like cacheStatement(), for SQL that depends on which of `values` are defined.
+ * `build` receives their keys. Each combination stays prepared, so keep them few.
+ */
+export function cacheStatementVariants<
+  Key extends string,
+  Statement extends object,
+>(
+  build: (
+    queries: Queries,
+    keys: Key[]
+  ) => { toSQL(): { sql: string }; prepare(name: string): Statement }
+): (queries: Queries, values: Partial<Record<Key, unknown>>) => Statement {
+  const variants = new Map<string, (queries: Queries) => Statement>();
+  return (queries, values) => {
+    const keys = (Object.keys(values) as Key[]).filter(
+      key => values[key] !== undefined
+    );
+    const getStatement =
+      variants.get(keys.join()) ??
+      cacheStatement(connection => {
+        const query = build(connection, keys);
+        return query.prepare(computeHash(query.toSQL().sql));
+      });
+    variants.set(keys.join(), getStatement);
+    return getStatement(queries);
+  };
+}
+
 /** Returns the row of a statement that always yields one. */
 export function getOnlyRow<Row>([row]: Row[]): Row {
   if (!row) throw new Error('Expected one row, received none');
   return row;
+}
+
+/** Unlike Drizzle's transaction(), does not wait for a rollback on a connection that has failed. */
+async function commitWork<Result>(
+  queries: Queries,
+  work: () => Promise<Result>
+): Promise<Result> {
+  await queries.execute(sql`begin`);
+  try {
+    const result = await work();
+    await queries.execute(sql`commit`);
+    return result;
+  } catch (error) {
+    if (!isDatabaseUnavailable(error)) await queries.execute(sql`rollback`);
+    throw error;
+  }
 }
 
 @Injectable()
@@ -86,7 +139,7 @@ export class Database implements OnApplicationShutdown {
       const callbacks: (() => void)[] = [];
       try {
         const result = await this.useConnection(queries =>
-          queries.transaction(() =>
+          commitWork(queries, () =>
             work({ queries, afterCommit: callback => callbacks.push(callback) })
           )
         );
@@ -117,6 +170,7 @@ export class Database implements OnApplicationShutdown {
       client.release();
       return result;
     } catch (error) {
+      // Closing a failed connection also rolls back its transaction.
       client.release(isDatabaseUnavailable(error));
       throw error;
     }

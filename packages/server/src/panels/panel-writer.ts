@@ -2,13 +2,32 @@ import { Inject, Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../clock/clock.js';
 import { CONFIG, type Config } from '../config/config.js';
-import { getOnlyRow, type Transaction } from '../database/database.js';
+import {
+  cacheStatementVariants,
+  getOnlyRow,
+  type Transaction,
+} from '../database/database.js';
+import { createNullablePlaceholder } from '../database/operators.js';
 import { panels, role, type PanelRow } from '../database/schema/index.js';
 import { getUserRoom, Publisher } from '../push/publisher.js';
 import type { ServerEvents } from '../push/push.dto.js';
 import { mapPanel, panelViewColumns, type PanelView } from './panel-view.js';
 
 export type PanelChanges = Partial<Omit<PanelRow, 'id' | 'revision'>>;
+
+const updateColumns = cacheStatementVariants(
+  (queries, keys: (keyof PanelChanges)[]) =>
+    queries
+      .update(panels)
+      .set({
+        ...Object.fromEntries(
+          keys.map(key => [key, createNullablePlaceholder(key, panels[key])])
+        ),
+        revision: sql`${panels.revision} + 1`,
+      })
+      .where(eq(panels.id, sql.placeholder('panelId')))
+      .returning(panelViewColumns)
+);
 
 /** Every change that a phone can see goes through here. Callers hold the panel's lock. */
 @Injectable()
@@ -25,13 +44,8 @@ export class PanelWriter {
     panelId: string,
     changes: PanelChanges = {}
   ): Promise<PanelView> {
-    const panel = getOnlyRow(
-      await transaction.queries
-        .update(panels)
-        .set({ ...changes, revision: sql`${panels.revision} + 1` })
-        .where(eq(panels.id, panelId))
-        .returning(panelViewColumns)
-    );
+    const statement = updateColumns(transaction.queries, changes);
+    const panel = getOnlyRow(await statement.execute({ ...changes, panelId }));
     this.publishPanel(transaction, panel);
     return panel;
   }
