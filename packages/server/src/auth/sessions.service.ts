@@ -9,6 +9,7 @@ import {
   SECONDS_PER_MINUTE,
 } from '../clock/clock.js';
 import { ApiError } from '../common/api-error.js';
+import { batchLookups } from '../common/batching.js';
 import { computeHash } from '../common/hash.js';
 import {
   cacheStatement,
@@ -29,20 +30,30 @@ export interface Caller {
   sessionId: string;
 }
 
-const selectSessionByToken = cacheStatement(queries =>
+const selectSessionsByToken = cacheStatement(queries =>
   queries
     .select({
+      tokenHash: sessions.tokenHash,
       userId: sessions.userId,
       sessionId: sessions.id,
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session_by_token')
+    .where(isAnyOf(sessions.tokenHash, sql.placeholder('tokenHashes')))
+    .prepare('select_sessions_by_token')
 );
 
 @Injectable()
 export class SessionsService {
+  private readonly findSession = batchLookups(
+    async (tokenHashes: readonly string[]) => {
+      const statement = selectSessionsByToken(this.database.queries);
+      const rows = await statement.execute({ tokenHashes });
+      const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
+      return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
+    }
+  );
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -68,12 +79,8 @@ export class SessionsService {
   }
 
   async authenticateToken(token: unknown): Promise<Caller> {
-    const [session] =
-      typeof token === 'string'
-        ? await selectSessionByToken(this.database.queries).execute({
-            tokenHash: computeHash(token),
-          })
-        : [];
+    const session =
+      typeof token === 'string' && (await this.findSession(computeHash(token)));
     if (!session || session.lastUsedAt <= this.getExpiryThreshold())
       throw new ApiError('unauthorized', 'A valid session token is required');
 

@@ -10,18 +10,29 @@ import { Logger } from '../logging/logger.js';
 
 const CHANNEL_NAME = 'wardline';
 const RETRY_DELAY_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 2000;
+/** PostgreSQL ends the session of an instance whose heartbeat has stopped. */
+const SESSION_TIMEOUT_MS = 30_000;
+/** The pause between batches, so that a burst of reports costs few statements. */
+const BATCH_INTERVAL_MS = 20;
 /** A NOTIFY payload must be shorter than 8000 bytes. */
 const CHUNK_PATTERN = /.{1,7900}/g;
 
 export interface ClusterListener<Message> {
   onMessages(messages: Message[]): void;
-  /** Messages that were sent while the connection was down are lost. */
-  onReconnect(): void;
+  /** Follows a reconnect, and the end of an instance that may have had unsent messages. */
+  onPossibleLoss(): void;
+}
+
+function getSessionName(instanceId: string): string {
+  return `${CHANNEL_NAME} ${instanceId}`;
 }
 
 @Injectable()
 export class ClusterChannel<Message> implements OnApplicationShutdown {
   private readonly instanceId = randomUUID();
+  /** The application_name of each listening session, as of the last heartbeat. */
+  private readonly sessionNames = new Set<string>();
   private queuedMessages: Message[] = [];
   private isSending = false;
   private isClosed = false;
@@ -61,8 +72,13 @@ export class ClusterChannel<Message> implements OnApplicationShutdown {
     );
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL_NAME}`);
-      if (isReconnect) listener.onReconnect();
+      await client.query(`
+        set application_name = '${getSessionName(this.instanceId)}';
+        set idle_session_timeout = ${SESSION_TIMEOUT_MS};
+        listen ${CHANNEL_NAME};
+        notify ${CHANNEL_NAME}, '${this.instanceId}'`);
+      if (isReconnect) listener.onPossibleLoss();
+      void this.repeatHeartbeat(client, listener);
     } catch (error) {
       this.logger.warn({ error }, 'Cluster channel cannot listen');
       await client.end();
@@ -74,12 +90,45 @@ export class ClusterChannel<Message> implements OnApplicationShutdown {
     await this.listeningClient?.end();
   }
 
+  /** Detects the end of another instance, and closes `client` when it stops answering. */
+  private async repeatHeartbeat(
+    client: pg.Client,
+    listener: ClusterListener<Message>
+  ): Promise<void> {
+    try {
+      while (!this.isClosed) {
+        const hasLostInstance = await this.updateSessionNames(client);
+        // The pause comes first, so that the last commits of that instance complete.
+        await delay(HEARTBEAT_INTERVAL_MS, undefined, { ref: false });
+        if (hasLostInstance && !this.isClosed) listener.onPossibleLoss();
+      }
+    } catch (error) {
+      if (this.isClosed) return;
+      this.logger.warn({ error }, 'Cluster channel heartbeat failed');
+      await client.end();
+    }
+  }
+
+  /** Returns true when a session that was known has ended. */
+  private async updateSessionNames(client: pg.Client): Promise<boolean> {
+    const knownNames = [...this.sessionNames];
+    this.sessionNames.clear();
+    const { rows } = await client.query<{ name: string }>(
+      `select application_name as name from pg_stat_activity
+       where datname = current_database() and application_name like $1`,
+      [getSessionName('_%')]
+    );
+    for (const { name } of rows) this.sessionNames.add(name);
+    return knownNames.some(name => !this.sessionNames.has(name));
+  }
+
   private async sendQueuedMessages(): Promise<void> {
     while (this.queuedMessages.length > 0 && !this.isClosed) {
       const batch = this.queuedMessages;
       this.queuedMessages = [];
       try {
         await this.sendBatch(batch);
+        await delay(BATCH_INTERVAL_MS);
       } catch (error) {
         this.logger.warn({ error }, 'Cluster channel cannot send');
         this.queuedMessages = [...batch, ...this.queuedMessages];
@@ -106,8 +155,13 @@ export class ClusterChannel<Message> implements OnApplicationShutdown {
   ): (notification: pg.Notification) => void {
     let encodedBatch = '';
     return ({ payload = '' }) => {
-      const [senderId, remainingChunkCount, chunk] = payload.split(' ');
-      if (senderId === this.instanceId || chunk === undefined) return;
+      const [senderId = '', remainingChunkCount, chunk] = payload.split(' ');
+      if (senderId === this.instanceId) return;
+      // A payload without a chunk announces an instance, which can end before the next heartbeat.
+      if (chunk === undefined) {
+        this.sessionNames.add(getSessionName(senderId));
+        return;
+      }
       encodedBatch += chunk;
       if (remainingChunkCount !== '0') return;
 

@@ -52,31 +52,30 @@ const TEST_ALARM_LIMIT: RateLimit = {
   windowSec: 15 * SECONDS_PER_MINUTE,
 };
 
-const insertDeliveries = cacheStatement(queries =>
-  queries
-    .insert(deliveries)
-    .select(
-      sql`select ${sessions.id}, ${sql.placeholder('id')}::uuid, ${memberships.panelId},
-        ${sql.placeholder('notification')}::jsonb, ${sql.placeholder('now')}::timestamptz
-      from ${memberships} join ${sessions} using (user_id)
-      where ${memberships.panelId} = ${sql.placeholder('panelId')}`
-    )
-    .prepare('insert_deliveries')
-);
+/** A delivery per phone, and an escalation per member with one of `roles`. */
+const insertNotification = cacheStatement(queries => {
+  const id = sql`${sql.placeholder('id')}::uuid`;
+  const notification = sql`${sql.placeholder('notification')}::jsonb`;
+  const now = sql`${sql.placeholder('now')}::timestamptz`;
+  const dueAt = sql`${sql.placeholder('dueAt')}::timestamptz`;
+  const isMember = eq(memberships.panelId, sql.placeholder('panelId'));
 
-const insertEscalations = cacheStatement(queries =>
-  queries
+  const newDeliveries = queries.$with('new_deliveries').as(
+    queries.insert(deliveries).select(
+      sql`select ${sessions.id}, ${id}, ${memberships.panelId}, ${notification}, ${now}
+      from ${memberships} join ${sessions} using (user_id) where ${isMember}`
+    )
+  );
+  return queries
+    .with(newDeliveries)
     .insert(escalations)
     .select(
-      sql`select ${memberships.userId}, ${sql.placeholder('id')}::uuid, ${memberships.panelId},
-        ${sql.placeholder('notification')}::jsonb, 0,
-        ${sql.placeholder('now')}::timestamptz, ${sql.placeholder('dueAt')}::timestamptz
+      sql`select ${memberships.userId}, ${id}, ${memberships.panelId}, ${notification}, 0, ${now}, ${dueAt}
       from ${memberships}
-      where ${memberships.panelId} = ${sql.placeholder('panelId')}
-        and ${memberships.role} = any(${sql.placeholder('roles')})`
+      where ${isMember} and ${isAnyOf(memberships.role, sql.placeholder('roles'))}`
     )
-    .prepare('insert_escalations')
-);
+    .prepare('insert_notification');
+});
 
 @Injectable()
 export class NotificationsService {
@@ -108,16 +107,14 @@ export class NotificationsService {
       timezone: panel.timezone,
     };
     const now = this.clock.getTime();
-    const parameters = {
+    await insertNotification(transaction.queries).execute({
       id: event.id,
       panelId: panel.id,
       notification,
       now,
       dueAt: addSeconds(now, ESCALATION_DELAY_SEC),
       roles: ESCALATED_ROLES[type],
-    };
-    await insertDeliveries(transaction.queries).execute(parameters);
-    await insertEscalations(transaction.queries).execute(parameters);
+    });
 
     const rooms = panel.members.map(({ userId }) => getUserRoom(userId));
     this.publisher.publish(transaction, rooms, 'notification', notification);
@@ -170,29 +167,19 @@ export class NotificationsService {
       .orderBy(deliveries.createdAt);
   }
 
-  async acknowledgeNotification(
-    { userId, sessionId }: Caller,
-    { id, displayed }: Acknowledgement
+  /** Ends each delivery, and the user's escalation when the phone displayed it. */
+  async acknowledgeNotifications(
+    acknowledgements: (Caller & Acknowledgement)[]
   ): Promise<void> {
-    const { queries } = this.database;
-    // The escalation goes first: if the second statement is lost, the phone is asked again.
-    if (displayed) {
-      await queries
-        .delete(escalations)
-        .where(
-          and(
-            eq(escalations.userId, userId),
-            eq(escalations.notificationId, id)
-          )
-        );
-    }
-    await queries
-      .delete(deliveries)
-      .where(
-        and(
-          eq(deliveries.sessionId, sessionId),
-          eq(deliveries.notificationId, id)
-        )
-      );
+    await this.database.queries.execute(sql`
+      with acknowledged as (
+        select * from jsonb_to_recordset(${JSON.stringify(acknowledgements)})
+          as fields ("userId" uuid, "sessionId" uuid, id uuid, displayed boolean)
+      ), deleted_escalations as (
+        delete from ${escalations} where (user_id, notification_id) in
+          (select "userId", id from acknowledged where displayed)
+      )
+      delete from ${deliveries} where (session_id, notification_id) in
+        (select "sessionId", id from acknowledged)`);
   }
 }

@@ -9,6 +9,7 @@ import type { Server, Socket } from 'socket.io';
 import { SessionsService, type Caller } from '../auth/sessions.service.js';
 import { ApiError } from '../common/api-error.js';
 import { BackgroundTasks } from '../common/background-tasks.js';
+import { batchTasks } from '../common/batching.js';
 import { ClusterChannel } from './cluster-channel.js';
 import { NotificationsService } from './notifications.service.js';
 import {
@@ -17,7 +18,7 @@ import {
   Publisher,
   type PushMessage,
 } from './publisher.js';
-import { acknowledgementSchema } from './push.dto.js';
+import { acknowledgementSchema, type Acknowledgement } from './push.dto.js';
 
 const MAX_MESSAGE_BYTES = 2048;
 /** The age at which an unacknowledged delivery is emitted again. */
@@ -34,6 +35,14 @@ function getCaller(socket: Socket): Caller {
 })
 export class PushGateway implements OnGatewayInit, OnApplicationBootstrap {
   @WebSocketServer() private readonly server!: Server;
+  // Batched, so that a burst of phones leaves the database connections to the alarms.
+  private readonly emitPendingDeliveries = batchTasks((sessionIds: string[]) =>
+    this.emitDeliveries(sessionIds, 0)
+  );
+  private readonly storeAcknowledgement = batchTasks(
+    (acknowledgements: (Caller & Acknowledgement)[]) =>
+      this.notifications.acknowledgeNotifications(acknowledgements)
+  );
 
   constructor(
     private readonly sessions: SessionsService,
@@ -55,7 +64,7 @@ export class PushGateway implements OnGatewayInit, OnApplicationBootstrap {
     await this.clusterChannel.listen({
       onMessages: messages =>
         messages.forEach(message => this.emitMessage(message)),
-      onReconnect: () => this.server.emit('resync', {}),
+      onPossibleLoss: () => this.server.emit('resync', {}),
     });
   }
 
@@ -100,11 +109,11 @@ export class PushGateway implements OnGatewayInit, OnApplicationBootstrap {
       const acknowledgement = acknowledgementSchema.safeParse(payload).data;
       if (!acknowledgement) return;
       this.backgroundTasks.run('acknowledge notification', () =>
-        this.notifications.acknowledgeNotification(caller, acknowledgement)
+        this.storeAcknowledgement({ ...caller, ...acknowledgement })
       );
     });
     this.backgroundTasks.run('emit pending deliveries', () =>
-      this.emitDeliveries([caller.sessionId], 0)
+      this.emitPendingDeliveries(caller.sessionId)
     );
   }
 
