@@ -5,11 +5,15 @@ import { setColorScheme } from './support/colorScheme';
 import { expect, test } from './support/fixtures';
 
 async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  const { passes, violations } = await new AxeBuilder({ page })
     // The page has no frames, so axe needs no second page to merge results.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
+  // axe skips text that any element overlaps, and text on a gradient, whose
+  // contrast src/theme/colors.test.ts checks.
+  const evaluatedRuleIds = [...passes, ...violations].map(({ id }) => id);
+  expect(evaluatedRuleIds).toContain('color-contrast');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
