@@ -38,7 +38,7 @@ test('shows cached panels on a cold start before any response arrives', async ({
 
   await expect(phone.getRow('Corner shop, Disarmed')).toBeVisible();
   // This notice would mean that the app first waited for its request timeout.
-  await expect(phone.getText(/Last updated/)).toBeHidden();
+  await expect(phone.getText(/^Can’t reach Wardline/)).toBeHidden();
 });
 
 for (const [operatingSystem, separator] of [
