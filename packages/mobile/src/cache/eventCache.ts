@@ -1,5 +1,5 @@
-// Cached events: the latest across all panels, which are stored on the phone,
-// and the pages of each list that is on screen.
+// Cached events. The phone stores the latest across all panels and the last
+// few of each quiet panel. A list keeps its pages only while it is on screen.
 
 import type {
   InfiniteData,
@@ -12,10 +12,11 @@ import type { ApiClient } from '../services/client';
 import { listEvents } from '../services/events';
 import type { EventFilter, EventPage, PanelEvent } from '../services/types';
 import { refreshQueries } from './queryClient';
-import { getEventsKey, queryKeys } from './queryKeys';
+import { getEventsKey, getPanelResourceKey, queryKeys } from './queryKeys';
 
 export const HISTORY_PAGE_SIZE = 50;
 export const LATEST_EVENT_COUNT = 100;
+export const RECENT_EVENT_COUNT = 5;
 
 /** Null for the first page. */
 type Cursor = string | null;
@@ -38,23 +39,43 @@ function matchesFilter(event: EventFilter, filter: EventFilter): boolean {
 }
 
 /** Pages fetched at different times can overlap, so each id appears once. */
-function flattenPages({ pages }: EventPages): PanelEvent[] {
+function flattenPages({ pages }: { pages: EventPage[] }): PanelEvent[] {
   const events = pages.flatMap(page => page.items);
   return [...new Map(events.map(event => [event.id, event])).values()];
 }
 
-/** Seeds a list from the latest events, so it shows at once and offline. */
+/** True when other panels have displaced its recent events from `latest`. */
+export function isQuietPanel(latest: EventPage, panelId: string): boolean {
+  const events = latest.items.filter(event => event.panelId === panelId);
+  return latest.nextCursor !== null && events.length < RECENT_EVENT_COUNT;
+}
+
+function getStoredPages(
+  queryClient: QueryClient,
+  panelId: string | undefined
+): EventPage[] {
+  const latest = queryClient.getQueryData<EventPage>(queryKeys.latestEvents);
+  const panelPage =
+    latest && panelId && isQuietPanel(latest, panelId)
+      ? queryClient.getQueryData<EventPage>(
+          getPanelResourceKey(panelId, 'events')
+        )
+      : undefined;
+  return [latest, panelPage].filter(page => page !== undefined);
+}
+
+/** Seeds a list from the stored events, so it shows at once and offline. */
 function deriveFirstPage(
   queryClient: QueryClient,
   filter: EventFilter,
   pageSize: number
 ): EventPages | undefined {
-  const latest = queryClient.getQueryData<EventPage>(queryKeys.latestEvents);
-  const items = (latest?.items ?? [])
+  const pages = getStoredPages(queryClient, filter.panelId);
+  const items = flattenPages({ pages })
     .filter(event => matchesFilter(event, filter))
     .slice(0, pageSize);
   // Without a match, only a complete history proves that the list is empty.
-  return items.length > 0 || latest?.nextCursor === null
+  return items.length > 0 || pages.some(page => page.nextCursor === null)
     ? { pages: [{ items, nextCursor: null }], pageParams: [null] }
     : undefined;
 }
@@ -97,6 +118,12 @@ export async function refreshEvents(
   event: EventFilter = {}
 ): Promise<void> {
   await Promise.all([
+    refreshQueries(queryClient, {
+      queryKey: queryKeys.panelResources,
+      predicate: ({ queryKey: [, panelId, resource] }) =>
+        resource === 'events' &&
+        matchesFilter(event, { panelId: panelId as string }),
+    }),
     refreshQueries(queryClient, { queryKey: queryKeys.latestEvents }),
     refreshQueries(queryClient, {
       queryKey: queryKeys.events,

@@ -8,6 +8,7 @@ import {
 import type { ApiClient } from '../services/client';
 import { listPanels } from '../services/panels';
 import type { Panel } from '../services/types';
+import { selectIsStale, type ConnectionStore } from '../stores/connection';
 import type { PasswordStore } from '../stores/passwords';
 import { removePanelEvents } from './eventCache';
 import { queryKeys } from './queryKeys';
@@ -24,6 +25,8 @@ export interface PanelCache {
 }
 
 const ATTENTION_RANKS = { alarm: 0, warning: 1, none: 2 };
+// Hermes creates a native collator for each localeCompare call.
+const collator = new Intl.Collator();
 
 function getAttentionRank({ state, powerSource }: Panel): number {
   if (state === 'alarm') {
@@ -41,8 +44,8 @@ export function needsAttention(panel: Panel): boolean {
 function comparePanels(first: Panel, second: Panel): number {
   return (
     getAttentionRank(first) - getAttentionRank(second) ||
-    first.name.localeCompare(second.name) ||
-    first.id.localeCompare(second.id)
+    collator.compare(first.name, second.name) ||
+    collator.compare(first.id, second.id)
   );
 }
 
@@ -58,7 +61,8 @@ function upsertPanel(panels: Panel[], panel: Panel): Panel[] {
 export function createPanelCache(
   api: ApiClient,
   queryClient: QueryClient,
-  passwords: PasswordStore
+  passwords: PasswordStore,
+  connection: ConnectionStore
 ): PanelCache {
   /** For each list request in flight, the changes made since it started. */
   const changeLogs = new Set<PanelListChange[]>();
@@ -73,9 +77,14 @@ export function createPanelCache(
 
   function applyChange(change: PanelListChange): void {
     changeLogs.forEach(changes => changes.push(change));
+    // One panel's change does not make the rest of a stale list current.
+    const updatedAt = selectIsStale(connection.getState())
+      ? queryClient.getQueryState(queryKeys.panels)?.dataUpdatedAt
+      : undefined;
     queryClient.setQueryData<Panel[]>(
       queryKeys.panels,
-      panels => panels && change(panels)
+      panels => panels && change(panels),
+      { updatedAt }
     );
   }
 

@@ -11,7 +11,7 @@ import type { KeyValueStore, Unsubscribe } from '../platform/types';
 import { queryKeys } from './queryKeys';
 
 export const CACHE_KEY = 'queryCache';
-export const MAX_STORED_QUERY_COUNT = 30;
+export const MAX_STORED_QUERY_COUNT = 80;
 
 /** Increment when the shape of cached data changes. */
 const CACHE_VERSION = 1;

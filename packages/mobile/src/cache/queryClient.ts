@@ -1,4 +1,10 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+  matchQuery,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
+import type { Unsubscribe } from '../platform/types';
 import { isCommandResolved } from '../services/commands';
 import type { Command } from '../services/types';
 import { queryKeys } from './queryKeys';
@@ -26,6 +32,8 @@ export function createQueryClient(): QueryClient {
     // The default compares by index. The panel cache compares by id.
     structuralSharing: false,
   });
+  // Needed offline at any age, and removed together with their panel.
+  queryClient.setQueryDefaults(queryKeys.panelResources, { gcTime: Infinity });
   queryClient.setQueryDefaults(queryKeys.commands, {
     staleTime: Infinity,
     gcTime: COMMAND_RETENTION_MS,
@@ -46,4 +54,23 @@ export async function refreshQueries(
 ): Promise<void> {
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
+}
+
+/** Calls `listener` when a fetch ends, but not after setQueryData. */
+export function subscribeToFetchResults(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  listener: (isSuccess: boolean) => void
+): Unsubscribe {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.type !== 'updated' || !matchQuery({ queryKey }, event.query)) {
+      return;
+    }
+    const { action } = event;
+    if (action.type === 'error') {
+      listener(false);
+    } else if (action.type === 'success' && !action.manual) {
+      listener(true);
+    }
+  });
 }

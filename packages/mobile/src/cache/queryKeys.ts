@@ -1,6 +1,7 @@
 import type { EventFilter } from '../services/types';
 
-export type PanelResource = 'numbers' | 'schedules' | 'members' | 'invites';
+export type PanelResource =
+  'numbers' | 'schedules' | 'members' | 'invites' | 'events';
 
 export const queryKeys = {
   account: ['account'],

@@ -8,8 +8,9 @@ import { selectIsLive, setServerTime } from '../stores/connection';
 import { subscribeToForeground } from '../stores/foreground';
 import type { SessionScope } from '../stores/sessionScope';
 import { getLatestEventsOptions, refreshEvents } from './eventCache';
-import { refreshQueries } from './queryClient';
+import { refreshQueries, subscribeToFetchResults } from './queryClient';
 import { getCommandKey, getPanelResourceKey, queryKeys } from './queryKeys';
+import { prefetchQuietPanelEvents } from './quietPanels';
 
 export const POLL_INTERVAL_MS = 5_000;
 
@@ -70,20 +71,31 @@ function refreshOnReconnect({
   connection,
   queryClient,
 }: SessionScope): Unsubscribe[] {
+  function markPanelListStale(): void {
+    connection.setState({ isPanelListCurrent: false });
+  }
+
+  function refreshAfterGap(): void {
+    markPanelListStale();
+    void refreshQueries(queryClient);
+  }
+
   connection.setState({ socketStatus: push.getConnectionStatus() });
   return [
     push.onConnectionChange(socketStatus => {
       connection.setState({ socketStatus });
       if (socketStatus === 'connected') {
         void refreshQueries(queryClient);
+      } else {
+        markPanelListStale();
       }
     }),
     connection.subscribe((state, previous) => {
       if (state.isOnline && !previous.isOnline) {
-        void refreshQueries(queryClient);
+        refreshAfterGap();
       }
     }),
-    subscribeToForeground(() => void refreshQueries(queryClient)),
+    subscribeToForeground(refreshAfterGap),
   ];
 }
 
@@ -130,7 +142,11 @@ export function startSync(scope: SessionScope, token: string): Unsubscribe {
   const subscriptions = [
     ...subscribeToServerEvents(scope),
     ...refreshOnReconnect(scope),
+    subscribeToFetchResults(scope.queryClient, queryKeys.panels, isSuccess =>
+      scope.connection.setState({ isPanelListCurrent: isSuccess })
+    ),
     ...observeOfflineData(scope),
+    ...prefetchQuietPanelEvents(scope),
     pollUnlessLive(scope),
     subscribeToForeground(registerPush),
   ];

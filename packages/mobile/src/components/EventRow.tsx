@@ -17,8 +17,8 @@ interface Props {
   event: PanelEvent;
   zones?: Panel['zones'];
   panelName?: string;
-  /** Adds the day to an event that is not from today. */
-  hasDate?: boolean;
+  /** The current time. Adds the day to an event from another day. */
+  now?: number;
   onPress?: (event: PanelEvent) => void;
 }
 
@@ -26,7 +26,7 @@ export const EventRow = memo(function EventRow({
   event,
   zones,
   panelName,
-  hasDate = false,
+  now,
   onPress,
 }: Props): ReactElement {
   const { icon, tone } = EVENT_TYPES[event.type];
@@ -35,9 +35,8 @@ export const EventRow = memo(function EventRow({
     panelName,
     formatEventZone(event, zones) ?? EVENT_SOURCES[event.source],
   ]);
-  const now = Date.now();
   const time =
-    hasDate && !isSameDay(event.at, now)
+    now !== undefined && !isSameDay(event.at, now)
       ? `${formatDay(event.at, now)}\n${formatTime(event.at)}`
       : formatTime(event.at);
 

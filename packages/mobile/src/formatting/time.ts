@@ -9,6 +9,8 @@ export type Timestamp = string | number;
 const LOCALE = 'en-GB';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+/** How often a label from formatDay is refreshed, so it follows midnight. */
+export const DAY_LABEL_INTERVAL_MS = MINUTE_MS;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -21,12 +23,27 @@ function countCalendarDays(from: Timestamp, to: Timestamp): number {
   return Math.round((end - start) / DAY_MS);
 }
 
+/**
+ * Undefined, which selects the phone's timezone, for a name that is newer than
+ * the phone's timezone database, such as Europe/Kyiv. Intl throws for those.
+ */
+function getSupportedTimezone(timeZone?: string): string | undefined {
+  try {
+    return (
+      timeZone &&
+      new Intl.DateTimeFormat(LOCALE, { timeZone }).resolvedOptions().timeZone
+    );
+  } catch {
+    return undefined;
+  }
+}
+
 /** "22:41" */
 export function formatTime(timestamp: Timestamp, timezone?: string): string {
   return new Date(timestamp).toLocaleTimeString(LOCALE, {
     hour: '2-digit',
     minute: '2-digit',
-    timeZone: timezone,
+    timeZone: getSupportedTimezone(timezone),
   });
 }
 
@@ -36,7 +53,7 @@ export function formatDate(timestamp: Timestamp, timezone?: string): string {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
-    timeZone: timezone,
+    timeZone: getSupportedTimezone(timezone),
   });
 }
 

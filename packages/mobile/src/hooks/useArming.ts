@@ -2,15 +2,9 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { obtainPassword, sendWithPassword } from '../commands/sendWithPassword';
 import { buildCommandText, createCommand } from '../services/commands';
-import {
-  hasErrorCode,
-  rethrowAs,
-  toAppError,
-  type AppError,
-  type AppErrorCode,
-} from '../services/errors';
+import { AppError, hasErrorCode, type AppErrorCode } from '../services/errors';
 import type { ArmingType, Panel } from '../services/types';
-import { selectIsLive, selectIsOffline } from '../stores/connection';
+import { selectIsLive, selectIsStale } from '../stores/connection';
 import { useSessionScope } from '../stores/sessionScope';
 import { useCommand } from './useCommand';
 import { usePanel } from './usePanels';
@@ -23,6 +17,7 @@ const TEXT_FALLBACK_CODES: AppErrorCode[] = [
   'internalError',
   'relayRefused',
   'relayUnavailable',
+  'rateLimited',
   'tooManyWrongPasswords',
 ];
 
@@ -36,6 +31,8 @@ export interface Arming {
   /** Null while `textFallback` presents the failure. */
   error: AppError | null;
   textFallback: { type: ArmingType; error: AppError } | null;
+  /** False without a cached panel, which holds the SIM number. */
+  canSendText: boolean;
   /** Opens the messaging app with the text of the failed command. */
   sendText: () => Promise<void>;
   dismissTextFallback: () => void;
@@ -46,7 +43,7 @@ export function useArming(panelId: string): Arming {
   const scope = useSessionScope();
   const { data: panel } = usePanel(panelId);
   const isLive = useStore(scope.connection, selectIsLive);
-  const isOffline = useStore(scope.connection, selectIsOffline);
+  const isStale = useStore(scope.connection, selectIsStale);
   const [lastType, setLastType] = useState<ArmingType>('disarm');
   const [textError, setTextError] = useState<AppError | null>(null);
 
@@ -64,13 +61,15 @@ export function useArming(panelId: string): Arming {
     if (password !== null && panel) {
       await scope.platform.links
         .openTextMessage(panel.simNumber, buildCommandText(password, lastType))
-        .catch(rethrowAs('noMessagingApp'))
-        .catch((error: unknown) => setTextError(toAppError(error)));
+        // The cause is dropped: it quotes the URL, and with it the password.
+        .catch(() =>
+          setTextError(new AppError('noMessagingApp', 'No app handles sms:'))
+        );
     }
   }
 
-  // Offline, a cached command would disable both buttons indefinitely.
-  const activeCommand = isOffline ? null : (panel?.activeCommand ?? null);
+  // A stale command would disable both buttons indefinitely.
+  const activeCommand = isStale ? null : (panel?.activeCommand ?? null);
   const pendingType = flow.isPending ? lastType : (activeCommand?.type ?? null);
   const confirmedState = isLive ? (panel?.state ?? 'unknown') : 'unknown';
   const textFallback =
@@ -89,6 +88,7 @@ export function useArming(panelId: string): Arming {
     canDisarm: pendingType === null && confirmedState !== 'disarmed',
     error: textFallback ? null : (textError ?? flow.error),
     textFallback,
+    canSendText: Boolean(panel),
     sendText,
     dismissTextFallback: flow.reset,
     reset() {

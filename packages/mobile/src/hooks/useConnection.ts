@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { queryKeys } from '../cache/queryKeys';
 import type { ConnectionStatus } from '../platform/types';
-import { selectIsOffline } from '../stores/connection';
+import { selectIsOffline, selectIsStale } from '../stores/connection';
 import { useSessionScope } from '../stores/sessionScope';
 
 export interface Connection {
@@ -10,8 +10,10 @@ export interface Connection {
   isOnline: boolean;
   /** There is no network, or the server does not answer. */
   isOffline: boolean;
+  /** The cached panels may have missed a change. */
+  isStale: boolean;
   socketStatus: ConnectionStatus;
-  /** While offline: when the panels last came from the server, in epoch ms. */
+  /** While stale: when the panels last came from the server, in epoch ms. */
   lastUpdatedAt: number | null;
 }
 
@@ -19,10 +21,11 @@ export function useConnection(): Connection {
   const { connection, queryClient } = useSessionScope();
   const isOnline = useStore(connection, state => state.isOnline);
   const isOffline = useStore(connection, selectIsOffline);
+  const isStale = useStore(connection, selectIsStale);
   const socketStatus = useStore(connection, state => state.socketStatus);
   const updatedAt = queryClient.getQueryState(queryKeys.panels)?.dataUpdatedAt;
-  const lastUpdatedAt = isOffline && updatedAt ? updatedAt : null;
-  return { isOnline, isOffline, socketStatus, lastUpdatedAt };
+  const lastUpdatedAt = isStale && updatedAt ? updatedAt : null;
+  return { isOnline, isOffline, isStale, socketStatus, lastUpdatedAt };
 }
 
 /** The returned function reads the server's clock, in epoch ms. */

@@ -2,11 +2,13 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { getEventsOptions, HISTORY_PAGE_SIZE } from '../cache/eventCache';
+import {
+  getEventsOptions,
+  HISTORY_PAGE_SIZE,
+  RECENT_EVENT_COUNT,
+} from '../cache/eventCache';
 import type { EventFilter, PanelEvent } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
-
-const RECENT_EVENT_COUNT = 5;
 
 /** Newest first. */
 export function useEvents(

@@ -6,6 +6,11 @@ export interface ConnectionState {
   isOnline: boolean;
   /** The server answered the latest request. */
   isReachable: boolean;
+  /**
+   * False from a launch, a return to the foreground, a lost connection or a
+   * failed list request until the next list response.
+   */
+  isPanelListCurrent: boolean;
   socketStatus: ConnectionStatus;
   /** The server's clock minus the phone's. */
   clockOffsetMs: number;
@@ -19,6 +24,7 @@ export function createConnectionStore(
   return createStore<ConnectionState>(() => ({
     isOnline: true,
     isReachable: true,
+    isPanelListCurrent: false,
     socketStatus,
     clockOffsetMs: 0,
   }));
@@ -28,9 +34,14 @@ export function selectIsOffline(state: ConnectionState): boolean {
   return !state.isOnline || !state.isReachable;
 }
 
+/** True while the cached panels may have missed a change. */
+export function selectIsStale(state: ConnectionState): boolean {
+  return selectIsOffline(state) || !state.isPanelListCurrent;
+}
+
 /** True while the socket keeps the cache current. */
 export function selectIsLive(state: ConnectionState): boolean {
-  return state.socketStatus === 'connected' && !selectIsOffline(state);
+  return state.socketStatus === 'connected' && !selectIsStale(state);
 }
 
 export function setServerTime(store: ConnectionStore, isoTime: string): void {

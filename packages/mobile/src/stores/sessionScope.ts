@@ -52,7 +52,7 @@ export function createSessionScope(
   const queryClient = createQueryClient();
   const passwords = createPasswordStore(
     platform.secureStore,
-    () => sessionStore.getState().session === session
+    () => sessionStore.getState().session?.token === session?.token
   );
 
   return {
@@ -61,7 +61,7 @@ export function createSessionScope(
     platform,
     api,
     queryClient,
-    panelCache: createPanelCache(api, queryClient, passwords),
+    panelCache: createPanelCache(api, queryClient, passwords, connection),
     connection,
     passwords,
     passwordPrompt: createPasswordPromptStore(passwords),

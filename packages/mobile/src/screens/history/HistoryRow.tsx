@@ -1,11 +1,9 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow, GroupItem, SectionHeader } from '../../components';
-import { formatDay } from '../../formatting/time';
+import { DAY_LABEL_INTERVAL_MS, formatDay } from '../../formatting/time';
 import { useServerTime } from '../../hooks/useConnection';
 import { spacing } from '../../theme';
-
-const DAY_LABEL_INTERVAL_MS = 60_000;
 
 interface Props extends ComponentProps<typeof EventRow> {
   isFirstOfDay: boolean;

@@ -8,6 +8,8 @@ import {
   ListSkeleton,
   SectionHeader,
 } from '../../../components';
+import { DAY_LABEL_INTERVAL_MS } from '../../../formatting/time';
+import { useServerTime } from '../../../hooks/useConnection';
 import { useRecentEvents } from '../../../hooks/useEvents';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Panel } from '../../../services/types';
@@ -19,6 +21,7 @@ interface Props {
 
 function EventList({ panel }: Props): ReactElement {
   const { data: events, error, refetch } = useRecentEvents(panel.id);
+  const now = useServerTime(DAY_LABEL_INTERVAL_MS);
   if (events === undefined) {
     return error ? (
       <RetryBanner
@@ -40,7 +43,7 @@ function EventList({ panel }: Props): ReactElement {
         />
       )}
       {events.map(event => (
-        <EventRow key={event.id} event={event} zones={panel.zones} hasDate />
+        <EventRow key={event.id} event={event} zones={panel.zones} now={now} />
       ))}
     </ListGroup>
   );
