@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, DiscardGuard, Screen, TextField } from '../../components';
 import { useAccount, useUpdateDisplayName } from '../../hooks/useAccount';
 import type { RootScreenProps } from '../../navigation/types';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { getErrorMessage } from '../../services/errors';
 import { displayNameFormSchema } from '../../validation/schemas';
 
@@ -23,12 +24,7 @@ export function DisplayNameScreen({
     })
   );
 
-  // Leaves after the render that turns the discard guard off.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useScreenExit(isSuccess, () => navigation.goBack());
 
   return (
     <Screen>

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components';
 import { usePanel } from '../../hooks/usePanels';
 import type { RootScreenProps } from '../../navigation/types';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import type { EventType } from '../../services/types';
 import { spacing } from '../../theme';
 import { TypeFilter } from './HistoryFilters';
@@ -16,15 +16,9 @@ export function PanelHistoryScreen({
   const { panelId } = route.params;
   const { data: panel } = usePanel(panelId);
   const [type, setType] = useState<EventType>();
-  const isFocused = useIsFocused();
-  const isRemoved = panel === null;
 
   // Panel home explains that the panel is gone.
-  useEffect(() => {
-    if (isRemoved && isFocused) {
-      navigation.goBack();
-    }
-  }, [isRemoved, isFocused, navigation]);
+  useScreenExit(panel === null, () => navigation.goBack());
 
   return (
     <HistoryLayout

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,6 +14,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAcceptInvite } from '../../hooks/useMembers';
 import { useRequestPassword } from '../../hooks/usePasswords';
 import type { RootScreenProps } from '../../navigation/types';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { getErrorMessage } from '../../services/errors';
 import { spacing, typography } from '../../theme';
 import { inviteCodeFormSchema } from '../../validation/schemas';
@@ -38,12 +39,9 @@ export function JoinPanelScreen({
     }
   });
 
-  // Leaves after the render that turns the discard guard off.
-  useEffect(() => {
-    if (joinedPanel) {
-      navigation.replace('PanelHome', { panelId: joinedPanel.id });
-    }
-  }, [joinedPanel, navigation]);
+  useScreenExit(joinedPanel, ({ id }) =>
+    navigation.replace('PanelHome', { panelId: id })
+  );
 
   return (
     <Screen>

@@ -48,7 +48,12 @@ function LeaveConfirmation({ panel, onClose }: ContentProps): ReactElement {
   function leavePanel(): void {
     // Leaving unmounts this component, which would drop a mutate() callback.
     departure.mutateAsync().then(
-      () => navigation.popTo('Tabs', { screen: 'Panels' }),
+      () => {
+        // An Alarm alert that opened meanwhile must stay.
+        if (navigation.isFocused()) {
+          navigation.popTo('Tabs', { screen: 'Panels' });
+        }
+      },
       // The sheet shows departure.error.
       () => undefined
     );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,6 +14,7 @@ import {
 import { SITE_TYPE_OPTIONS } from '../../formatting/states';
 import { usePairPanel } from '../../hooks/usePairing';
 import type { RootScreenProps } from '../../navigation/types';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { getErrorMessage } from '../../services/errors';
 import { spacing } from '../../theme';
 import { addPanelFormSchema } from '../../validation/schemas';
@@ -46,11 +47,9 @@ export function AddPanelScreen({
     }
   });
 
-  useEffect(() => {
-    if (pairedPanelId !== null) {
-      navigation.replace('PanelHome', { panelId: pairedPanelId });
-    }
-  }, [navigation, pairedPanelId]);
+  useScreenExit(pairedPanelId, panelId =>
+    navigation.replace('PanelHome', { panelId })
+  );
 
   if (pendingSimNumber !== null) {
     return (

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, ListSkeleton, Screen } from '../../components';
 import { usePanel } from '../../hooks/usePanels';
 import type { RootNavigation } from '../../navigation/types';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { ERROR_MESSAGES, getErrorMessage } from '../../services/errors';
 import type { Panel } from '../../services/types';
 
@@ -15,15 +16,9 @@ interface Props {
 /** Renders `children` for an owner. Returns to Panels when the panel is gone. */
 export function OwnerGate({ panelId, children }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const isFocused = useIsFocused();
   const { data: panel, error, refetch } = usePanel(panelId);
-  const isRemoved = panel === null;
 
-  useEffect(() => {
-    if (isRemoved && isFocused) {
-      navigation.popToTop();
-    }
-  }, [isRemoved, isFocused, navigation]);
+  useScreenExit(panel === null, () => navigation.popToTop());
 
   if (panel?.role === 'owner') {
     return children(panel);

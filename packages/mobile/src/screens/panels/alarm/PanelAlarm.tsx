@@ -11,7 +11,7 @@ import {
 import { formatPhoneNumber, joinDetails } from '../../../formatting/text';
 import { formatTimestamp } from '../../../formatting/time';
 import { useArming } from '../../../hooks/useArming';
-import { useServerClock } from '../../../hooks/useConnection';
+import { useConnection, useServerClock } from '../../../hooks/useConnection';
 import { usePanel } from '../../../hooks/usePanels';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getErrorMessage } from '../../../services/errors';
@@ -51,8 +51,10 @@ export function PanelAlarm({
   const { links } = usePlatform();
   const getServerTime = useServerClock();
   const { data: panel } = usePanel(panelId);
+  // A stale list can lack a panel that was added from another phone.
+  const isRemoved = !useConnection().isStale && panel === null;
   const arming = useArming(panelId);
-  const { isDisarmed, disarmEvent } = useAlarmOutcome(
+  const { isDisarmed, isRearmed, disarmEvent } = useAlarmOutcome(
     panelId,
     panel,
     notification
@@ -93,7 +95,7 @@ export function PanelAlarm({
         <>
           {error && <Banner tone="danger" message={error} />}
           {progressMessage && <AlertMessage message={progressMessage} />}
-          {isDisarmed || panel === null ? (
+          {isDisarmed || isRemoved ? (
             <Button label="Done" variant="gradientPrimary" onPress={onClose} />
           ) : (
             <Button
@@ -117,7 +119,12 @@ export function PanelAlarm({
       }
     >
       {isDisarmed && <AlertOutcome message={formatDisarm(disarmEvent, now)} />}
-      {panel === null && (
+      {isRearmed && (
+        <AlertOutcome
+          message={`${formatDisarm(disarmEvent, now)}, then armed again`}
+        />
+      )}
+      {isRemoved && (
         <AlertMessage message="This panel is no longer in your list." />
       )}
       <AlertFacts

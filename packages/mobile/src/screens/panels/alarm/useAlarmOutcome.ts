@@ -4,6 +4,8 @@ import type { Notification, Panel, PanelEvent } from '../../../services/types';
 interface AlarmOutcome {
   /** True when the panel has reported `disarmed` since the alarm. */
   isDisarmed: boolean;
+  /** True when the panel was disarmed after the alarm and is armed again. */
+  isRearmed: boolean;
   /** The first recent disarm after the alarm. */
   disarmEvent: PanelEvent | undefined;
 }
@@ -22,10 +24,18 @@ export function useAlarmOutcome(
       ? events.filter(({ at }) => Date.parse(at) > alarmTime)
       : events.slice(0, alarmIndex);
 
+  const disarmEvent = laterEvents
+    .filter(({ type }) => type === 'disarmed')
+    .at(-1);
+
   return {
     // A cached `disarmed` from before the alarm must not count.
     isDisarmed:
       panel?.state === 'disarmed' && Date.parse(panel.lastSeenAt) >= alarmTime,
-    disarmEvent: laterEvents.filter(({ type }) => type === 'disarmed').at(-1),
+    isRearmed:
+      disarmEvent !== undefined &&
+      (panel?.state === 'exitDelay' || panel?.state === 'armed') &&
+      Date.parse(panel.lastSeenAt) >= Date.parse(disarmEvent.at),
+    disarmEvent,
   };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Button,
@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { formatPhoneNumber } from '../../../formatting/text';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useScreenExit } from '../../../navigation/useScreenExit';
 import type { ContactNumber } from '../../../services/types';
 import { sortNumbers } from '../../../validation/numbers';
 import { createNumberFormSchema } from '../../../validation/schemas';
@@ -41,12 +42,9 @@ function NumberForm({ navigation, route }: Props): ReactElement {
     setDraft(sortNumbers([...otherEntries, { kind, slot, ...values }]))
   );
 
-  // Leaves after the render that turns the discard guard off.
-  useEffect(() => {
-    if (draft) {
-      navigation.popTo('Numbers', { panelId, draft });
-    }
-  }, [draft, navigation, panelId]);
+  useScreenExit(draft, edited =>
+    navigation.popTo('Numbers', { panelId, draft: edited })
+  );
 
   return (
     <Screen footer={<Button label="Done" onPress={() => void submit()} />}>

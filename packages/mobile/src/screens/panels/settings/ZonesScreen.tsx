@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import {
   Button,
@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { useSaveZones } from '../../../hooks/usePanels';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useScreenExit } from '../../../navigation/useScreenExit';
 import { toAppError } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { LIMITS } from '../../../validation/limits';
@@ -66,11 +67,7 @@ function ZonesForm({
     isLoading: isPending,
   });
 
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useScreenExit(isSuccess, () => navigation.goBack());
 
   return (
     <>
