@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface Props {
   hasChanges: boolean;
@@ -26,14 +26,10 @@ export function DiscardGuard({ hasChanges }: Props): ReactElement {
   }
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
-      onClose={() => setBlockedAction(null)}
-      title="Discard changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard changes"
-      cancelLabel="Keep editing"
-      onConfirm={discardChanges}
+      onKeepEditing={() => setBlockedAction(null)}
+      onDiscard={discardChanges}
     />
   );
 }

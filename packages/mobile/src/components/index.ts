@@ -5,6 +5,7 @@ export { Chip } from './Chip';
 export { ChoiceSheet } from './ChoiceSheet';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
+export { DiscardSheet } from './DiscardSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { EventRow } from './EventRow';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ConfirmSheet,
+  DiscardSheet,
   FieldError,
   SegmentedControl,
   Sheet,
@@ -45,6 +46,7 @@ export function ScheduleEditor({
 }: Props): ReactElement {
   const { TimePicker } = usePlatform();
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createScheduleFormSchema(otherEntries)),
     defaultValues: entry ?? NEW_ENTRY,
@@ -55,6 +57,16 @@ export function ScheduleEditor({
     control,
     rules: { deps: ['days'] },
   } satisfies Partial<ControllerProps<ScheduleEntry>>;
+
+  if (isDiscarding) {
+    return (
+      <DiscardSheet
+        isOpen
+        onKeepEditing={() => setIsDiscarding(false)}
+        onDiscard={onClose}
+      />
+    );
+  }
 
   if (entry && isDeleting) {
     return (
@@ -69,7 +81,11 @@ export function ScheduleEditor({
     );
   }
   return (
-    <Sheet isOpen onClose={onClose} title={entry ? 'Edit entry' : 'New entry'}>
+    <Sheet
+      isOpen
+      onClose={formState.isDirty ? () => setIsDiscarding(true) : onClose}
+      title={entry ? 'Edit entry' : 'New entry'}
+    >
       <Controller
         {...fieldProps}
         name="action"
