@@ -5,12 +5,13 @@ import {
   revokeCurrentSession,
   verifyCode,
 } from '../services/auth';
+import { hasErrorCode } from '../services/errors';
 import type { SessionState } from '../stores/session';
 import { useSessionScope } from '../stores/sessionScope';
 
 interface SessionStatus extends Pick<
   SessionState,
-  'status' | 'error' | 'wasRevoked'
+  'status' | 'error' | 'wasRevoked' | 'isStillListed'
 > {
   /** Reads the secure store again. */
   retry: () => void;
@@ -18,8 +19,15 @@ interface SessionStatus extends Pick<
 
 export function useSession(): SessionStatus {
   const { sessionStore } = useSessionScope();
-  const { status, error, wasRevoked, restore } = useStore(sessionStore);
-  return { status, error, wasRevoked, retry: () => void restore() };
+  const { status, error, wasRevoked, isStillListed, restore } =
+    useStore(sessionStore);
+  return {
+    status,
+    error,
+    wasRevoked,
+    isStillListed,
+    retry: () => void restore(),
+  };
 }
 
 export function useRequestCode(): UseMutationResult<
@@ -53,8 +61,12 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       await sessionStore.getState().signOut();
-      // Offline, the erased token expires on the server by itself.
-      revokeCurrentSession(api).catch(() => undefined);
+      // No retry: it would need the token, which must not stay on the phone.
+      revokeCurrentSession(api).catch((error: unknown) =>
+        sessionStore.setState(({ session }) => ({
+          isStillListed: !session && !hasErrorCode(error, 'unauthorized'),
+        }))
+      );
     },
   });
 }

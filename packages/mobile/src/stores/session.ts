@@ -16,6 +16,8 @@ export interface SessionState {
   error: AppError | null;
   /** The server ended the session, not the user of this phone. */
   wasRevoked: boolean;
+  /** The sign-out did not reach the server, which still lists the session. */
+  isStillListed: boolean;
   restore: () => Promise<void>;
   signIn: (session: StoredSession) => Promise<void>;
   /** Rejects, and stays signed in, when the secrets cannot be erased. */
@@ -47,6 +49,7 @@ export function createSessionStore(secureStore: KeyValueStore): SessionStore {
     session: null,
     error: null,
     wasRevoked: false,
+    isStillListed: false,
 
     async restore() {
       try {
@@ -63,7 +66,12 @@ export function createSessionStore(secureStore: KeyValueStore): SessionStore {
       await secureStore
         .setItem(SESSION_KEY, JSON.stringify(session))
         .catch(rethrowAs('secureStorage'));
-      set({ status: 'signedIn', session, wasRevoked: false });
+      set({
+        status: 'signedIn',
+        session,
+        wasRevoked: false,
+        isStillListed: false,
+      });
     },
 
     async signOut() {

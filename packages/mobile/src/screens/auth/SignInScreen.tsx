@@ -8,7 +8,7 @@ import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
 export function SignInScreen(): ReactElement {
-  const { wasRevoked } = useSession();
+  const { wasRevoked, isStillListed } = useSession();
   const [email, setEmail] = useState('');
   const [challengeId, setChallengeId] = useState<string | null>(null);
 
@@ -18,6 +18,12 @@ export function SignInScreen(): ReactElement {
       <View style={styles.content}>
         {wasRevoked && challengeId === null && (
           <Banner message="You were signed out on this phone." tone="warning" />
+        )}
+        {isStillListed && challengeId === null && (
+          <Banner
+            title="Signed out without a connection"
+            message="This phone can no longer use your account. It stays under Signed-in phones for 90 days, unless you remove it there."
+          />
         )}
         <View aria-hidden style={styles.logo}>
           <GradientBackground gradient={gradients.brand} />
