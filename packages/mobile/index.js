@@ -3,7 +3,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativePlatform } from './src/platform/createNativePlatform';
-import { restoreConnection } from './src/platform/push/restoreConnection';
+import { holdConnection } from './src/platform/push/holdConnection';
 
 const apiUrl = process.env.WARDLINE_API_URL;
 // Created outside React: on Android the connection outlives the activity.
@@ -14,8 +14,8 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
-// Started by RestoreConnectionService.kt.
+// Started by ConnectionService.kt.
 AppRegistry.registerHeadlessTask(
-  'RestoreConnection',
-  () => () => restoreConnection(platform)
+  'HoldConnection',
+  () => () => holdConnection(platform)
 );

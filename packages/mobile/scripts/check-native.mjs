@@ -93,8 +93,6 @@ function findAndroidResourceErrors() {
   const files = listFiles(ANDROID_SOURCE);
   const sourceText = files
     .filter(file => /\.(xml|kt)$/.test(file))
-    // This drawable refers to AppCompat's resources.
-    .filter(file => !file.endsWith('rn_edit_text_material.xml'))
     .map(readText)
     .join('\n');
   const definedNames = new Set([

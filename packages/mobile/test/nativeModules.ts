@@ -25,6 +25,11 @@ function mockResolving(value?: unknown) {
 function createNativeModules() {
   const emitterMethods = { addListener: jest.fn(), removeListeners: jest.fn() };
   return {
+    AlarmDelivery: {
+      showConnectionStatus: mockResolving(),
+      stopConnectionService: mockResolving(),
+      isAlarmVolumeMuted: mockResolving(false),
+    },
     NotifeeApiModule: {
       ...emitterMethods,
       ANDROID_API_LEVEL: 36,
@@ -32,14 +37,17 @@ function createNativeModules() {
       cancelDisplayedNotifications: mockResolving(),
       displayNotification: mockResolving(),
       getChannel: mockResolving(null),
+      getDisplayedNotifications: mockResolving([]),
       getInitialNotification: mockResolving(null),
-      getNotificationSettings: mockResolving({ authorizationStatus: 1 }),
+      getNotificationSettings: mockResolving({
+        authorizationStatus: 1,
+        ios: { sound: 1 },
+      }),
       isBatteryOptimizationEnabled: mockResolving(false),
       isChannelBlocked: mockResolving(false),
       openBatteryOptimizationSettings: mockResolving(),
       openNotificationSettings: mockResolving(),
       requestPermission: mockResolving({}),
-      stopForegroundService: mockResolving(),
     },
     RNEncryptedStorage: {
       getItem: mockResolving(),

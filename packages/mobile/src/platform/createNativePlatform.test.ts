@@ -1,6 +1,6 @@
-import { setUpPhone } from '../../test/nativeModules';
+import { flushPromises, setUpPhone } from '../../test/nativeModules';
 import { startPushServer, type PushServer } from '../../test/pushServer';
-import { restoreConnection } from './push/restoreConnection';
+import { holdConnection } from './push/holdConnection';
 import type { PlatformServices } from './types';
 
 let server: PushServer;
@@ -76,22 +76,33 @@ it('replaces the socket when the network type changes', async () => {
   expect((await server.waitForSocket()).connected).toBe(true);
 });
 
-describe('after a reboot', () => {
-  it('connects with the stored session', async () => {
-    setUpPlatform('android');
+describe('when Android starts the service', () => {
+  beforeEach(() => setUpPlatform('android'));
+
+  function storeSession() {
     phone.RNEncryptedStorage.getItem.mockResolvedValue(
       JSON.stringify({ token: 'stored-token', userId: 'user-1' })
     );
-    const [socket] = await Promise.all([
-      server.waitForSocket(),
-      restoreConnection(platform),
-    ]);
+  }
+
+  it('connects with the stored session', async () => {
+    storeSession();
+    void holdConnection(platform);
+    const socket = await server.waitForSocket();
     expect(socket.handshake.auth).toEqual({ token: 'stored-token' });
   });
 
-  it('starts no service without a stored session', async () => {
-    setUpPlatform('android');
-    await restoreConnection(platform);
-    expect(phone.NotifeeApiModule.displayNotification).not.toHaveBeenCalled();
+  it('keeps the task pending once connected', async () => {
+    const onTaskEnd = jest.fn();
+    storeSession();
+    void holdConnection(platform).then(onTaskEnd);
+    await server.waitForSocket();
+    expect(onTaskEnd).not.toHaveBeenCalled();
+  });
+
+  it('stops the service without a stored session', async () => {
+    void holdConnection(platform);
+    await flushPromises();
+    expect(phone.AlarmDelivery.stopConnectionService).toHaveBeenCalled();
   });
 });

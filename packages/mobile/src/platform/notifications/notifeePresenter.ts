@@ -1,23 +1,59 @@
 import notifee, {
   AndroidCategory,
+  AndroidGroupAlertBehavior,
   AndroidImportance,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
   type Event,
   type Notification as NotifeeNotification,
+  type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Notification } from '../../services/types';
 import { getNotificationContent } from '../push/notificationContent';
 import type { NotificationPresenter } from '../push/NotificationPresenter';
-import { ANDROID_DEFAULTS, CHANNEL_IDS } from './channels';
+import { CHANNEL_IDS } from './channels';
+import { isAlarmAudible } from './notificationSettings';
+
+/** Android mutes a notification within 1 s of the same app's previous sound. */
+const NOTICE_COOLDOWN_MS = 1_200;
+
+let lastDisplay: Promise<unknown> = Promise.resolve();
+let noticeCooldown = Promise.resolve();
 
 /** On Android, Notifee parses a title and a body as HTML. */
 function escapeText(text: string): string {
   return Platform.OS === 'android'
     ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
     : text;
+}
+
+function getAlarmOptions({ type }: Notification): NotificationAndroid {
+  // No lightUpScreen: Notifee never releases the wake locks that it acquires.
+  return {
+    category: AndroidCategory.ALARM,
+    visibility: AndroidVisibility.PUBLIC,
+    loopSound: type !== 'test',
+    // Android 7 has no channels and reads these two instead.
+    importance: AndroidImportance.HIGH,
+    sound: 'alarm',
+  };
+}
+
+/** Android plays one notification sound at a time: a notice would end a siren. */
+async function getNoticeOptions(): Promise<NotificationAndroid> {
+  const displayed = await notifee.getDisplayedNotifications();
+  const hasLoopingAlarm = displayed.some(
+    ({ notification }) => notification.android?.loopSound
+  );
+  // Only the group's summary may alert, and this group has none.
+  return hasLoopingAlarm
+    ? {
+        groupId: 'silent',
+        groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+      }
+    : {};
 }
 
 async function displayNotification(
@@ -33,6 +69,9 @@ async function displayNotification(
   ) {
     return false;
   }
+  if (isAlarm) {
+    await noticeCooldown;
+  }
   await notifee.displayNotification({
     id: notification.id,
     title: escapeText(title),
@@ -40,26 +79,33 @@ async function displayNotification(
     // Notifee rejects null data values.
     data: { notificationJson: JSON.stringify(notification) },
     android: {
-      ...ANDROID_DEFAULTS,
       channelId,
+      smallIcon: 'ic_notification',
+      // Without a press action, a tap does not open the app.
+      pressAction: { id: 'default' },
       timestamp: Date.parse(notification.at),
       showTimestamp: true,
-      ...(isAlarm && {
-        category: AndroidCategory.ALARM,
-        visibility: AndroidVisibility.PUBLIC,
-        lightUpScreen: true,
-        loopSound: notification.type !== 'test',
-        // Android 7 has no channels and reads these two instead.
-        importance: AndroidImportance.HIGH,
-        sound: 'alarm',
-      }),
+      ...(isAlarm ? getAlarmOptions(notification) : await getNoticeOptions()),
     },
     ios: {
       sound: isAlarm ? 'alarm.wav' : 'default',
       interruptionLevel: isAlarm ? 'timeSensitive' : 'active',
     },
   });
+  if (isAlarm) {
+    return isAlarmAudible();
+  }
+  noticeCooldown = new Promise(resolve =>
+    setTimeout(resolve, NOTICE_COOLDOWN_MS)
+  );
   return true;
+}
+
+/** A reconnection delivers several notifications at once. */
+function queueDisplay(notification: Notification): Promise<boolean> {
+  const result = lastDisplay.then(() => displayNotification(notification));
+  lastDisplay = Promise.allSettled([result]);
+  return result;
 }
 
 function setPressHandler(handler: (notification: Notification) => void): void {
@@ -89,7 +135,7 @@ function setPressHandler(handler: (notification: Notification) => void): void {
 }
 
 export const notifeePresenter: NotificationPresenter = {
-  display: displayNotification,
+  display: queueDisplay,
   dismiss: notificationId =>
     notifee.cancelDisplayedNotification(notificationId),
   dismissAll: () => notifee.cancelDisplayedNotifications(),

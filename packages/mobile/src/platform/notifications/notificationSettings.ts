@@ -5,6 +5,7 @@ import notifee, {
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
+import { getAlarmDeliveryModule } from '../specs/NativeAlarmDelivery';
 import type {
   AlarmReadiness,
   NotificationPermission,
@@ -62,11 +63,23 @@ async function getIosReadiness(): Promise<AlarmReadiness> {
   };
 }
 
+function getAlarmReadiness(): Promise<AlarmReadiness> {
+  return Platform.OS === 'ios' ? getIosReadiness() : getAndroidReadiness();
+}
+
+/** iOS does not expose its silent switch or Focus, so only Android reads the volume. */
+export async function isAlarmAudible(): Promise<boolean> {
+  const { isAlarmChannelEnabled } = await getAlarmReadiness();
+  const isVolumeMuted =
+    Platform.OS === 'android' &&
+    (await getAlarmDeliveryModule().isAlarmVolumeMuted());
+  return isAlarmChannelEnabled !== false && !isVolumeMuted;
+}
+
 export const notificationSettings: NotificationSettings = {
   getPermission,
   requestPermission,
-  getAlarmReadiness: () =>
-    Platform.OS === 'ios' ? getIosReadiness() : getAndroidReadiness(),
+  getAlarmReadiness,
   openSettings(page) {
     // Notifee's settings calls do nothing on iOS.
     if (Platform.OS === 'ios') {

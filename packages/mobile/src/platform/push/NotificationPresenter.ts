@@ -2,7 +2,10 @@ import type { Notification } from '../../services/types';
 
 /** The part of push delivery that belongs to the operating system. */
 export interface NotificationPresenter {
-  /** Resolves to false when the user's settings block `notification`. */
+  /**
+   * Resolves to false when the user's settings block `notification` or mute
+   * an alarm. The server then still sends its escalation email.
+   */
   display(notification: Notification): Promise<boolean>;
   dismiss(notificationId: string): Promise<void>;
   dismissAll(): Promise<void>;

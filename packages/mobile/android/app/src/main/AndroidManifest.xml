@@ -52,24 +52,13 @@
       </intent-filter>
     </activity>
 
-    <!-- Notifee declares shortService, which Android stops after 3 minutes. -->
     <service
-      android:name="app.notifee.core.ForegroundService"
-      android:exported="false"
-      android:foregroundServiceType="specialUse"
-      tools:replace="android:foregroundServiceType">
-      <property
-        android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-        android:value="Holds the connection that delivers intruder alarms from the user's alarm server" />
-    </service>
-
-    <service
-      android:name=".RestoreConnectionService"
+      android:name=".ConnectionService"
       android:exported="false"
       android:foregroundServiceType="specialUse">
       <property
         android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-        android:value="Restores the intruder alarm connection after a reboot or an app update" />
+        android:value="Holds the connection that delivers intruder alarms from the user's alarm server" />
     </service>
 
     <receiver

@@ -6,5 +6,8 @@
   <string name="notice_channel_description">Power cuts, a low backup battery and panels that stop answering.</string>
   <string name="connection_channel_name">Connection status</string>
   <string name="connection_channel_description">Shows whether alarms can reach this phone.</string>
-  <string name="restore_connection_title">Starting Wardline…</string>
+  <string name="connection_starting_title">Starting Wardline…</string>
+  <string name="connection_starting_body">Alarms cannot reach this phone yet.</string>
+  <string name="connection_stopped_title">Wardline has stopped</string>
+  <string name="connection_stopped_body">Open the app to get alarms on this phone again.</string>
 </resources>

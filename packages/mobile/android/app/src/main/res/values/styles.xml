@@ -1,6 +1,7 @@
 <resources>
   <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <!-- Text fields draw their own border. AppCompat's default drawable can crash React Native. -->
+    <item name="android:editTextBackground">@android:color/transparent</item>
     <item name="android:windowBackground">@color/background</item>
     <item name="colorAccent">@color/primary</item>
   </style>
