@@ -50,6 +50,21 @@ export class PanelWriter {
     return panel;
   }
 
+  /** Publishes the panel as it is stored, with the same revision. */
+  async republishPanel(
+    transaction: Transaction,
+    panelId: string
+  ): Promise<PanelView> {
+    const panel = getOnlyRow(
+      await transaction.queries
+        .select(panelViewColumns)
+        .from(panels)
+        .where(eq(panels.id, panelId))
+    );
+    this.publishPanel(transaction, panel);
+    return panel;
+  }
+
   /** Tells the members' phones to fetch `resource` again. */
   invalidateResource(
     transaction: Transaction,

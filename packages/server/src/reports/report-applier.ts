@@ -63,7 +63,8 @@ export class ReportApplier {
   ): Promise<void> {
     const { queries } = transaction;
     const { sequence, at, reply, event } = report;
-    if (!(await recordSequence(queries, panel, sequence))) return;
+    if (!(await recordSequence(queries, panel, sequence)))
+      return this.republishReport(transaction, panel, report);
 
     const command = await findAnsweredCommand(queries, panel, report);
     const error = reply?.error ?? null;
@@ -119,6 +120,23 @@ export class ReportApplier {
         type: 'status',
         includeConfiguration: true,
       });
+  }
+
+  /**
+   * Stores nothing. The gateway repeats a report that got no 200, and the first
+   * attempt can have committed without publishing, as when its commit timed out.
+   */
+  private async republishReport(
+    transaction: Transaction,
+    panel: PanelRow,
+    report: Report
+  ): Promise<void> {
+    const view = await this.panelWriter.republishPanel(transaction, panel.id);
+    if (report.event)
+      this.panelWriter.invalidateResource(transaction, view, 'events');
+    const { queries } = transaction;
+    const command = await findAnsweredCommand(queries, panel, report);
+    if (command) this.lifecycle.publishCommand(transaction, command);
   }
 
   /** Returns no changes for a report that is older than the stored snapshot. */
