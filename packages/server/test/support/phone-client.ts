@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import type { SmtpInbox } from '../../dev/simulator/index.js';
+import { waitUntil } from './wait-until.js';
 
 /** Calls a server process as one signed-in phone. A status other than 2xx rejects. */
 export class PhoneClient {
@@ -39,9 +40,12 @@ export class PhoneClient {
   /** Sends a command, and returns it once it is neither pending nor sent. */
   async runCommand(method: string, path: string, body: object) {
     const { id } = await this.send(method, path, body);
-    await expect
-      .poll(() => this.get(`/commands/${id}`))
-      .not.toHaveProperty('resolvedAt', null);
+    await waitUntil(async () =>
+      expect(await this.get(`/commands/${id}`)).not.toHaveProperty(
+        'resolvedAt',
+        null
+      )
+    );
     return this.get(`/commands/${id}`);
   }
 }
