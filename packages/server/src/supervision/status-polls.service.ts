@@ -77,20 +77,26 @@ export class StatusPollsService {
       or(isNull(panels.lastPolledAt), lte(panels.lastPolledAt, pollThreshold))
     );
 
-    return this.database.runTransaction(async transaction => {
-      const pollablePanels = await transaction.queries
-        .select()
-        .from(panels)
-        .where(isPollable)
-        .orderBy(panels.id)
-        .for('no key update');
-      const commands: Command[] = [];
-      for (const panel of pollablePanels) {
-        const command = await this.startUserPoll(transaction, panel, userId);
-        if (command) commands.push(mapCommand(command));
-      }
-      return commands;
-    });
+    const candidates = await queries
+      .select({ id: panels.id })
+      .from(panels)
+      .where(isPollable)
+      .orderBy(panels.id);
+
+    // One transaction per panel: an alarm would wait for a lock that is held for all of them.
+    const commands: Command[] = [];
+    for (const { id } of candidates) {
+      const command = await this.database.runTransaction(async transaction => {
+        const [panel] = await transaction.queries
+          .select()
+          .from(panels)
+          .where(and(eq(panels.id, id), isPollable))
+          .for('no key update');
+        return panel && this.startUserPoll(transaction, panel, userId);
+      });
+      if (command) commands.push(mapCommand(command));
+    }
+    return commands;
   }
 
   private async startUserPoll(
