@@ -25,7 +25,7 @@ export function MemberRow({
       leading={<Avatar name={displayName} />}
       title={isCurrentUser ? `${displayName} (you)` : displayName}
       subtitle={email}
-      value={role === 'owner' ? ROLE_LABELS.owner : undefined}
+      value={ROLE_LABELS[role]}
       onPress={isCurrentUser ? undefined : () => onPress(member)}
     />
   );
