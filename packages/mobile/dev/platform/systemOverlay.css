@@ -115,11 +115,11 @@
 
 .system-time-picker {
   align-self: center;
-  min-height: 56px;
-  padding: 0 20px;
+  min-height: 44px;
+  padding: 0 12px;
   border: 0;
   border-radius: 12px;
   font:
-    600 28px system-ui,
+    600 20px system-ui,
     sans-serif;
 }

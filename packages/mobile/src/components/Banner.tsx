@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import type { Action } from './Button';
+import { InlineAction } from './InlineAction';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
@@ -27,6 +27,7 @@ export function Banner({
   const { background, foreground } = useTheme().tones[tone];
   const isError = tone === 'danger';
   const Icon = icon ?? (isError ? CircleAlert : Info);
+  const isNeutral = tone === 'neutral';
   useAnnouncement(isError ? message : null);
 
   return (
@@ -34,30 +35,24 @@ export function Banner({
       role={isError ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: background }]}
     >
-      <Icon size={18} color={foreground} />
+      <View style={styles.icon}>
+        <Icon size={18} color={foreground} />
+      </View>
       <View style={styles.texts}>
-        {title ? (
-          <Text variant="captionStrong" color={tone} style={styles.text}>
-            {title}
-          </Text>
-        ) : null}
         <Text
-          variant={title ? 'caption' : 'captionStrong'}
-          color={tone}
+          variant="captionStrong"
+          color={isNeutral ? 'default' : tone}
           style={styles.text}
         >
-          {message}
+          {title ?? message}
         </Text>
+        {title ? (
+          <Text variant="caption" style={styles.text}>
+            {message}
+          </Text>
+        ) : null}
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text
-              variant="captionStrong"
-              color={tone}
-              style={[styles.text, styles.actionLabel]}
-            >
-              {action.label}
-            </Text>
-          </Touchable>
+          <InlineAction {...action} tone={isNeutral ? 'primary' : tone} />
         )}
       </View>
     </View>
@@ -72,13 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.button,
   },
+  icon: { paddingTop: 1 },
   texts: { flex: 1, gap: 2 },
   text: { fontSize: 14, lineHeight: 19 },
-  action: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
-  },
-  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -10,6 +10,7 @@ type Variant =
   | 'primary'
   | 'secondary'
   | 'destructive'
+  | 'destructiveSecondary'
   | 'plain'
   | 'gradientPrimary'
   | 'gradientSecondary';
@@ -38,7 +39,9 @@ function getButtonColors(
     case 'secondary':
       return [colors.fill, colors.text];
     case 'destructive':
-      return [tones.danger.foreground, colors.onPrimary];
+      return [colors.dangerFill, colors.onDangerFill];
+    case 'destructiveSecondary':
+      return [colors.fill, tones.danger.foreground];
     case 'plain':
       return ['transparent', tones.primary.foreground];
     case 'gradientPrimary':

@@ -7,14 +7,10 @@ import { useAnnouncement } from './useAnnouncement';
 interface Props {
   message: string;
   onRetry: () => void;
-  title?: string;
+  title: string;
 }
 
-export function ErrorState({
-  message,
-  onRetry,
-  title = 'Couldn’t load this',
-}: Props): ReactElement {
+export function ErrorState({ message, onRetry, title }: Props): ReactElement {
   useAnnouncement(message);
   return (
     <EmptyState

@@ -29,7 +29,7 @@ export function HeaderButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isDisabled && !isLoading && styles.disabled]}
     >
       {isLoading && <Spinner />}
       {!isLoading && Icon && <Icon size={20} color={color} />}
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
+  disabled: { opacity: 0.55 },
 });

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   // The touch target extends into the gaps above and below the header.
   headerWithAction: {
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
   title: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.3 },

@@ -102,11 +102,13 @@ function SheetContent({
                 { backgroundColor: colors.toggleTrackOff },
               ]}
             />
-            {icon && <IconCircle icon={icon} tone={tone} size={52} />}
             <View style={styles.texts}>
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
+              <View style={styles.heading}>
+                {icon && <IconCircle icon={icon} tone={tone} size={44} />}
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+              </View>
               {message ? <Text color="secondary">{message}</Text> : null}
             </View>
             {children}
@@ -147,5 +149,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radius.pill,
   },
-  texts: { gap: spacing.xs, marginBottom: spacing.xs },
+  texts: { gap: spacing.sm, marginBottom: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 });

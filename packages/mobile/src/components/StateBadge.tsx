@@ -10,13 +10,13 @@ export function StateBadge({ state }: Pick<Panel, 'state'>): ReactElement {
   const { label, icon: Icon, tone } = PANEL_STATES[state];
   const { background, foreground } = tones[tone];
   const isFilled = state === 'alarm';
-  const color = isFilled ? colors.onPrimary : foreground;
+  const color = isFilled ? colors.onDangerFill : foreground;
 
   return (
     <View
       style={[
         styles.badge,
-        { backgroundColor: isFilled ? foreground : background },
+        { backgroundColor: isFilled ? colors.dangerFill : background },
       ]}
     >
       <Icon size={14} strokeWidth={2.4} color={color} />

@@ -73,7 +73,8 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  // The margin separates a hint from the next field's label.
+  field: { gap: 6, marginBottom: spacing.xs },
   label: { paddingHorizontal: spacing.xs },
   input: {
     minHeight: 52,

@@ -32,6 +32,13 @@ describe.each([
     expect(findLowContrastPairs(texts, surfaces)).toEqual([]);
   });
 
+  it('gives destructive buttons 4.5:1 contrast', () => {
+    expect([
+      ...findLowContrastPairs([colors.onDangerFill], [colors.dangerFill]),
+      ...findLowContrastPairs([tones.danger.foreground], [colors.fill]),
+    ]).toEqual([]);
+  });
+
   it.each(Object.entries(tones))(
     'gives the %s tone 4.5:1 contrast wherever it is used',
     (_tone, { foreground, background }) => {

@@ -13,6 +13,8 @@ export interface Theme {
     text: string;
     secondaryText: string;
     onPrimary: string;
+    dangerFill: string;
+    onDangerFill: string;
     backdrop: string;
     toggleThumb: string;
     toggleTrackOn: string;
@@ -26,12 +28,14 @@ export const lightTheme: Theme = {
   colors: {
     background: '#F2F2F7',
     card: '#FFFFFF',
-    fill: '#E9E9EF',
+    fill: '#E5E5EB',
     selectedFill: '#FFFFFF',
     border: '#E0E0E6',
     text: '#111114',
     secondaryText: '#636368',
     onPrimary: '#FFFFFF',
+    dangerFill: '#C70014',
+    onDangerFill: '#FFFFFF',
     backdrop: 'rgba(0, 0, 0, 0.42)',
     toggleThumb: '#FFFFFF',
     toggleTrackOn: '#23A047',
@@ -42,7 +46,7 @@ export const lightTheme: Theme = {
     success: { foreground: '#147034', background: '#E1F0E5' },
     warning: { foreground: '#8F5400', background: '#F8EBD6' },
     danger: { foreground: '#C70014', background: '#FBE3E5' },
-    neutral: { foreground: '#5C5C61', background: '#E6E6EC' },
+    neutral: { foreground: '#5C5C61', background: '#E5E5EB' },
   },
 };
 
@@ -57,6 +61,8 @@ export const darkTheme: Theme = {
     text: '#FFFFFF',
     secondaryText: '#A1A1A8',
     onPrimary: '#06142B',
+    dangerFill: '#D92430',
+    onDangerFill: '#FFFFFF',
     backdrop: 'rgba(0, 0, 0, 0.62)',
     toggleThumb: '#FFFFFF',
     toggleTrackOn: '#30D158',

@@ -4,6 +4,7 @@ import {
   Button,
   FieldError,
   ListSkeleton,
+  Note,
   Sheet,
   Text,
 } from '../../components';
@@ -15,7 +16,6 @@ import { usePanels } from '../../hooks/usePanels';
 import { getErrorMessage } from '../../services/errors';
 import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
-import { Note } from '../shared/Note';
 import { RetryBanner } from '../shared/RetryBanner';
 
 function formatLoss({ memberCount }: Panel): string {

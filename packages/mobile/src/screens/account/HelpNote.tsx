@@ -47,7 +47,7 @@ export function HelpNote(): ReactElement {
 const styles = StyleSheet.create({
   versions: {
     gap: 2,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     paddingTop: spacing.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },

@@ -26,9 +26,9 @@ export function IdentityCard({
   }
   return (
     <Card accessible style={styles.card}>
-      <Avatar name={user.displayName} size={56} />
+      <Avatar name={user.displayName} size={52} />
       <View style={styles.texts}>
-        <Text variant="title">{user.displayName}</Text>
+        <Text variant="headline">{user.displayName}</Text>
         <Text color="secondary" style={styles.email}>
           {user.email}
         </Text>
@@ -38,7 +38,7 @@ export function IdentityCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   email: { fontSize: 15 },
 });

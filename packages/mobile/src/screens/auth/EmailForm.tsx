@@ -49,7 +49,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: Props): ReactElement {
         onPress={() => void submitForm()}
       />
       <Text variant="caption" color="secondary" isCentered>
-        No password to remember. We send a 6-digit code.
+        No password to remember. We email you a code.
       </Text>
     </>
   );

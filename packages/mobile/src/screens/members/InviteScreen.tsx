@@ -10,6 +10,8 @@ import {
   Card,
   DiscardGuard,
   IconCircle,
+  InlineAction,
+  Note,
   Screen,
   Text,
   TextField,
@@ -22,8 +24,6 @@ import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
 import { emailFormSchema } from '../../validation/schemas';
 import { OwnerGate } from '../panels/OwnerGate';
-import { Note } from '../shared/Note';
-import { NoteAction } from '../shared/NoteAction';
 import { InviteCode } from './InviteCode';
 
 interface Props {
@@ -44,7 +44,7 @@ function MemberRequirements({ panel, navigation }: Props): ReactElement {
         title="Texts need a stored number"
         message="Without internet they can arm and disarm by text, but only from a number stored on the panel."
       >
-        <NoteAction
+        <InlineAction
           label="Open Numbers"
           onPress={() => navigation.navigate('Numbers', { panelId: panel.id })}
         />

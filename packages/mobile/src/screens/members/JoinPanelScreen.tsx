@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   DiscardGuard,
+  Note,
   Screen,
   TextField,
 } from '../../components';
@@ -18,7 +19,6 @@ import { useScreenExit } from '../../navigation/useScreenExit';
 import { getErrorMessage } from '../../services/errors';
 import { spacing, typography } from '../../theme';
 import { inviteCodeFormSchema } from '../../validation/schemas';
-import { Note } from '../shared/Note';
 
 export function JoinPanelScreen({
   navigation,

@@ -30,7 +30,10 @@ function LastOwnerSheet({ panel, onClose }: ContentProps): ReactElement {
       title="You are the only owner"
       message={`To leave ${panel.name}, first make someone else an owner. Or delete the panel in Settings.`}
     >
-      <Button label="See members" onPress={() => openScreen('Members')} />
+      <Button
+        label="Choose a new owner"
+        onPress={() => openScreen('Members')}
+      />
       <Button
         label="Open Settings"
         variant="secondary"

@@ -62,7 +62,7 @@ export function MemberSheet({ panel, member, onClose }: Props): ReactElement {
         <Button
           label="Remove from panel"
           icon={UserMinus}
-          variant="destructive"
+          variant="destructiveSecondary"
           onPress={() => setAction('remove')}
         />
       </Sheet>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Footnote,
+  IconCircle,
   ListGroup,
   ListRow,
   Screen,
@@ -71,7 +72,7 @@ function MemberList({
           />
         ))}
         <ListRow
-          icon={UserPlus}
+          leading={<IconCircle icon={UserPlus} />}
           tone="primary"
           title="Invite by email"
           onPress={onInvite}

@@ -4,11 +4,9 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Sheet } from '../../components';
+import { Button, InlineAction, Note, Sheet } from '../../components';
 import type { RootNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { Note } from '../shared/Note';
-import { NoteAction } from '../shared/NoteAction';
 
 interface Props {
   panelId: string;
@@ -37,7 +35,7 @@ export function RemovalChecklistSheet({
           title="Clear their stored number"
           message="A stored number can disarm by call or text."
         >
-          <NoteAction
+          <InlineAction
             label="Open Numbers"
             onPress={() => navigation.navigate('Numbers', { panelId })}
           />

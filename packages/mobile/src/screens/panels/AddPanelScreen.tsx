@@ -125,6 +125,6 @@ export function AddPanelScreen({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
-  siteType: { gap: 6 },
+  fields: { gap: spacing.md },
+  siteType: { gap: 6, marginBottom: spacing.xs },
 });

@@ -39,6 +39,7 @@ export function OwnerGate({ panelId, children }: Props): ReactElement {
     <Screen>
       {error ? (
         <ErrorState
+          title="Couldn’t load this panel"
           message={getErrorMessage(error)}
           onRetry={() => void refetch()}
         />

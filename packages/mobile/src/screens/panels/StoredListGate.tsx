@@ -35,6 +35,7 @@ export function StoredListGate<Item>({
     return (
       <Screen>
         <ErrorState
+          title={`Couldn’t load the ${contents}`}
           message={getErrorMessage(error)}
           onRetry={() => void refetch()}
         />

@@ -11,8 +11,10 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   IconCircle,
+  InlineAction,
   ListGroup,
   ListRow,
+  Note,
   SectionHeader,
 } from '../../../components';
 import { SITE_TYPES } from '../../../formatting/states';
@@ -22,8 +24,6 @@ import type { RootNavigation } from '../../../navigation/types';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { Panel } from '../../../services/types';
 import { spacing } from '../../../theme';
-import { Note } from '../../shared/Note';
-import { NoteAction } from '../../shared/NoteAction';
 
 function PanelRow({ panel }: { panel: Panel }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
@@ -87,7 +87,7 @@ export function AlarmCallSetup(): ReactElement {
           title="Do Not Disturb can silence alarms"
           message="Keep Time Sensitive Notifications on for Wardline, and allow them in each Focus. Wardline cannot check this for you."
         >
-          <NoteAction
+          <InlineAction
             label="Open settings"
             onPress={() => void notifications.openSettings('notifications')}
           />

@@ -3,11 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconCircle, ListRow } from '../../../components';
+import { IconCircle, InlineAction, ListRow, Note } from '../../../components';
 import type { AlarmCheck, AlarmCheckId } from '../../../hooks/useAlarmChecks';
 import { spacing } from '../../../theme';
-import { Note } from '../../shared/Note';
-import { NoteAction } from '../../shared/NoteAction';
 
 interface CheckTexts {
   name: string;
@@ -87,7 +85,7 @@ export function CheckRow({ check }: { check: AlarmCheck }): ReactElement {
             message={advice}
           >
             {applyFix && fixLabel ? (
-              <NoteAction label={fixLabel} onPress={() => void applyFix()} />
+              <InlineAction label={fixLabel} onPress={() => void applyFix()} />
             ) : null}
           </Note>
         </View>

@@ -8,6 +8,8 @@ import { onGradient, radius, spacing } from '../../../theme';
 
 // Larger text stacks the facts.
 const MAX_ROW_FONT_SCALE = 1.15;
+// A longer value takes most of the row; otherwise the facts share it equally.
+const MAX_SHORT_VALUE_LENGTH = 12;
 
 interface FactsProps {
   facts: { label: string; value: string }[];
@@ -15,11 +17,18 @@ interface FactsProps {
 
 export function AlertFacts({ facts }: FactsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const flexDirection = fontScale > MAX_ROW_FONT_SCALE ? 'column' : 'row';
+  const isRow = fontScale <= MAX_ROW_FONT_SCALE;
   return (
-    <View style={[styles.facts, { flexDirection }]}>
+    <View style={[styles.facts, isRow && styles.row]}>
       {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+        <View
+          key={label}
+          accessible
+          style={[
+            styles.fact,
+            isRow && { flex: value.length > MAX_SHORT_VALUE_LENGTH ? 3 : 1 },
+          ]}
+        >
           <Text variant="caption" color="onGradientSecondary" isCentered>
             {label}
           </Text>
@@ -50,7 +59,9 @@ export function AlertOutcome({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <View role="status" style={styles.outcome}>
-      <CircleCheck size={20} color={onGradient.text} />
+      <View>
+        <CircleCheck size={20} color={onGradient.text} />
+      </View>
       <Text variant="headline" color="onGradient" style={styles.outcomeText}>
         {message}
       </Text>
@@ -60,11 +71,11 @@ export function AlertOutcome({ message }: { message: string }): ReactElement {
 
 const styles = StyleSheet.create({
   facts: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   fact: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 104,
-    paddingHorizontal: 6,
+    minWidth: 80,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radius.button,
     backgroundColor: onGradient.inset,
@@ -80,5 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: onGradient.fill,
   },
-  outcomeText: { flexShrink: 1 },
+  outcomeText: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
 });

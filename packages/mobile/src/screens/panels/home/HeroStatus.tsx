@@ -147,8 +147,9 @@ const styles = StyleSheet.create({
   state: { marginTop: spacing.md, fontSize: 28, lineHeight: 34 },
   caption: { marginTop: 2, fontSize: 14, lineHeight: 19 },
   seconds: {
-    fontSize: 50,
-    lineHeight: 54,
+    fontSize: 46,
+    lineHeight: 52,
+    letterSpacing: -1.5,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },

@@ -2,6 +2,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  FadeIn,
+  LayoutAnimationConfig,
+} from 'react-native-reanimated';
 import {
   Banner,
   Button,
@@ -35,8 +39,17 @@ export function PanelHero({ panel }: { panel: Panel }): ReactElement {
 
   return (
     <>
-      <View style={styles.hero}>
-        <GradientBackground gradient={gradients[tone]} />
+      <View style={[styles.hero, { backgroundColor: gradients[tone][1] }]}>
+        {/* A state change fades its color in; the first render does not. */}
+        <LayoutAnimationConfig skipEntering>
+          <Animated.View
+            key={tone}
+            entering={FadeIn}
+            style={StyleSheet.absoluteFill}
+          >
+            <GradientBackground gradient={gradients[tone]} />
+          </Animated.View>
+        </LayoutAnimationConfig>
         <HeroStatus panel={panel} progressMessage={progressMessage} />
         <View style={styles.buttons}>
           <Button

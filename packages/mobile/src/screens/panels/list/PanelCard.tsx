@@ -11,7 +11,9 @@ import { radius, spacing, useTheme } from '../../../theme';
 
 const LAST_SEEN_REFRESH_MS = 30_000;
 // With less room than this for the name, the badge moves below it.
-const MIN_NAME_WIDTH = 84;
+const MIN_NAME_WIDTH = 120;
+// A narrower window gives the site icon's width to the name.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface Props {
   panel: Panel;
@@ -23,7 +25,7 @@ export const PanelCard = memo(function PanelCard({
   onPress,
 }: Props): ReactElement {
   const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const now = useServerTime(LAST_SEEN_REFRESH_MS);
   const { label: siteLabel, icon: SiteIcon } = SITE_TYPES[panel.siteType];
   const PowerIcon = POWER_ICONS[panel.powerSource];
@@ -42,10 +44,17 @@ export const PanelCard = memo(function PanelCard({
       onPress={() => onPress(panel.id)}
     >
       <Card>
+        {panel.state === 'alarm' && (
+          <View
+            style={[styles.alarmOutline, { borderColor: colors.dangerFill }]}
+          />
+        )}
         <View style={styles.summary}>
-          <View style={[styles.siteIcon, { backgroundColor: colors.fill }]}>
-            <SiteIcon size={22} color={colors.text} />
-          </View>
+          {width >= MIN_WINDOW_WIDTH_FOR_ICON && (
+            <View style={[styles.siteIcon, { backgroundColor: colors.fill }]}>
+              <SiteIcon size={22} color={colors.text} />
+            </View>
+          )}
           <View style={[styles.wrappingRow, styles.identity]}>
             <View
               style={[styles.titles, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
@@ -90,6 +99,12 @@ export const PanelCard = memo(function PanelCard({
 });
 
 const styles = StyleSheet.create({
+  alarmOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: radius.card,
+  },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   siteIcon: {
     width: 44,

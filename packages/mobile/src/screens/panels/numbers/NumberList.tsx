@@ -2,13 +2,21 @@ import { dequal } from 'dequal';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup, ListRow, SectionHeader, Text } from '../../../components';
+import {
+  IconCircle,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Text,
+} from '../../../components';
 import { formatPhoneNumber } from '../../../formatting/text';
 import type { ContactKind, ContactNumber } from '../../../services/types';
 import { radius, useTheme } from '../../../theme';
 import { LIMITS } from '../../../validation/limits';
 import { findFreeSlot } from '../../../validation/numbers';
 import { CONTACT_KINDS } from './contactKinds';
+
+const BADGE_SIZE = 30;
 
 function SlotBadge({ slot }: { slot: number }): ReactElement {
   const { colors } = useTheme();
@@ -62,7 +70,7 @@ export function NumberList({
           );
         })}
         <ListRow
-          icon={Plus}
+          leading={<IconCircle icon={Plus} size={BADGE_SIZE} />}
           tone="primary"
           title="Add"
           label={addLabel}
@@ -76,8 +84,8 @@ export function NumberList({
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 30,
-    minHeight: 30,
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

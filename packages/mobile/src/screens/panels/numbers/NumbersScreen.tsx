@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactElement } from 'react';
 import { Banner, DiscardGuard, Screen } from '../../../components';
 import { useNumbers, useSaveNumbers } from '../../../hooks/useConfiguration';
@@ -58,6 +59,7 @@ function NumberLists({
         {hasChanges && status === 'idle' && (
           <Banner
             tone="warning"
+            icon={Pencil}
             message="Tap Save to send your changes to the panel."
           />
         )}

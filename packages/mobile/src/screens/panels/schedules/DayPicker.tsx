@@ -4,7 +4,7 @@ import { Text, Touchable } from '../../../components';
 import { MIN_TOUCH_SIZE, radius, useTheme } from '../../../theme';
 import { WEEKDAY_NAMES } from '../../../validation/schedules';
 
-const CIRCLE_SIZE = 40;
+const CIRCLE_SIZE = 38;
 
 interface Props {
   /** ISO weekdays, 1 for Monday. */

@@ -132,7 +132,7 @@ export function ScheduleEditor({
       {entry && (
         <Button
           label="Delete entry"
-          variant="secondary"
+          variant="destructiveSecondary"
           onPress={() => setIsDeleting(true)}
         />
       )}

@@ -20,6 +20,7 @@ import { formatCount, formatPhoneNumber } from '../../../formatting/text';
 import { formatTimezone } from '../../../formatting/timezones';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { Panel } from '../../../services/types';
+import { spacing } from '../../../theme';
 import { ConnectionNotice } from '../ConnectionNotice';
 import { OwnerGate } from '../OwnerGate';
 import { SaveStatus } from '../SaveStatus';
@@ -87,6 +88,8 @@ function SettingsForm({
             )}
           />
         </View>
+
+        <SectionHeader title="Delays and siren" />
         <DelayFields control={control} />
         <ListGroup>
           <Controller
@@ -160,5 +163,5 @@ export function SettingsScreen(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  siteType: { gap: 6 },
+  siteType: { gap: 6, marginBottom: spacing.xs },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { Card, TextField, Touchable } from '../../../components';
+import { TextField, Touchable } from '../../../components';
 import { spacing, useTheme } from '../../../theme';
 import type { zonesFormSchema } from '../../../validation/schemas';
 
@@ -22,7 +22,7 @@ export function ZoneFields({ control, index, onRemove }: Props): ReactElement {
   const zone = useWatch({ control, name: `zones.${index}.zone` });
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <View style={styles.zone}>
         <TextField
           control={control}
@@ -52,20 +52,14 @@ export function ZoneFields({ control, index, onRemove }: Props): ReactElement {
       >
         <Trash size={20} color={tones.danger.foreground} />
       </Touchable>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   zone: { flex: 1, minWidth: 60 },
-  name: { flex: 3 },
+  name: { flex: 4 },
   // Level with the inputs, below their labels.
   remove: { marginTop: 28, alignItems: 'center', justifyContent: 'center' },
 });

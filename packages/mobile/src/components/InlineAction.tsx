@@ -1,12 +1,21 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, Touchable } from '../../components';
-import type { Action } from '../../components/Button';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useTheme, type Tone } from '../theme';
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** A link below the message of a Note. */
-export function NoteAction({ label, onPress }: Action): ReactElement {
+interface Props extends Action {
+  tone?: Tone;
+}
+
+/** A link below the message of a Note or Banner. */
+export function InlineAction({
+  label,
+  onPress,
+  tone = 'primary',
+}: Props): ReactElement {
   const { tones } = useTheme();
   return (
     <Touchable
@@ -14,10 +23,10 @@ export function NoteAction({ label, onPress }: Action): ReactElement {
       onPress={() => onPress()}
       style={styles.action}
     >
-      <Text variant="captionStrong" color="primary" style={styles.label}>
+      <Text variant="captionStrong" color={tone} style={styles.label}>
         {label}
       </Text>
-      <ChevronRight size={16} color={tones.primary.foreground} />
+      <ChevronRight size={16} color={tones[tone].foreground} />
     </Touchable>
   );
 }

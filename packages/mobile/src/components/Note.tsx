@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconCircle, Text } from '../../components';
-import { spacing, type Tone } from '../../theme';
+import { spacing, type Tone } from '../theme';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   icon: LucideIcon;
