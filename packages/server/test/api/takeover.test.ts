@@ -36,8 +36,9 @@ describe('a paired panel', () => {
 });
 
 describe('a panel record that a new pairing displaces', () => {
-  it.beforeEach(async ({ owner, nonMember, panel }) => {
+  it.beforeEach(async ({ environment, owner, nonMember, panel }) => {
     await owner.sendCommand(panel, 'arm');
+    await environment.advanceTime(1);
     panel.device.startPairingMode(DEFAULT_MASTER_CODE);
     await nonMember.runCommand('POST /panels', PAIR_REQUEST);
   });

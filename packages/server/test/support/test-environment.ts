@@ -16,7 +16,7 @@ import { parseConfig, type Environment } from '../../src/config/config.js';
 import { Database } from '../../src/database/database.js';
 import { getUserRoom, Publisher } from '../../src/push/publisher.js';
 import type { TestDatabase } from './database.js';
-import type { TestSocket } from './test-socket.js';
+import { MARKER_PREFIX, type TestSocket } from './test-socket.js';
 
 /** A Monday, 13:00 in Europe/Amsterdam. */
 export const START_TIME = new Date('2027-01-11T12:00:00Z');
@@ -178,11 +178,13 @@ export class TestEnvironment {
   ): Promise<void> {
     const sockets = this.sockets.filter(socket => socket.isConnected);
     if (sockets.length === 0) return;
-    const marker = randomUUID();
+    const marker = MARKER_PREFIX + randomUUID();
     const arrivals = sockets.map(socket => socket.waitForMarker(marker));
     const rooms = sockets.map(socket => getUserRoom(socket.userId));
     await server.get(Database).runTransaction(async transaction => {
-      server.get(Publisher).publish(transaction, rooms, 'resync', { marker });
+      server
+        .get(Publisher)
+        .publish(transaction, rooms, 'panel.removed', { panelId: marker });
     });
     await Promise.all(arrivals);
   }

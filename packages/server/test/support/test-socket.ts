@@ -2,6 +2,9 @@
 import { io, type Socket } from 'socket.io-client';
 import type { ServerEvents } from '../../src/push/push.dto.js';
 
+/** Starts the panelId of an event that only synchronises a test, and is not recorded. */
+export const MARKER_PREFIX = 'marker-';
+
 interface ReceivedEvent {
   name: keyof ServerEvents;
   payload: object;
@@ -10,7 +13,7 @@ interface ReceivedEvent {
 export class TestSocket {
   readonly receivedEvents: ReceivedEvent[] = [];
   private readonly socket: Socket;
-  private readonly markerListeners = new Map<unknown, () => void>();
+  private readonly markerListeners = new Map<string, () => void>();
 
   constructor(
     url: string,
@@ -24,10 +27,14 @@ export class TestSocket {
       reconnection: false,
       forceNew: true,
     });
-    this.socket.onAny((name: keyof ServerEvents, payload: object) => {
-      if ('marker' in payload) this.markerListeners.get(payload.marker)?.();
-      else this.receivedEvents.push({ name, payload });
-    });
+    this.socket.onAny(
+      (name: keyof ServerEvents, payload: { panelId?: string | null }) => {
+        const { panelId } = payload;
+        if (panelId?.startsWith(MARKER_PREFIX))
+          this.markerListeners.get(panelId)?.();
+        else this.receivedEvents.push({ name, payload });
+      }
+    );
     this.socket.on('disconnect', () =>
       this.markerListeners.forEach(listener => listener())
     );
