@@ -101,6 +101,7 @@ export function createFakePlatform() {
     notifications,
     links,
     device,
+    setColorScheme: jest.fn(),
     TimePicker,
     network: {
       onChange(listener: (value: boolean) => void) {

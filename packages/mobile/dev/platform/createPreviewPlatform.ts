@@ -73,6 +73,9 @@ export function createPreviewPlatform(apiUrl: string): PlatformServices {
     network,
     links: createPhoneLinks(operatingSystem, openUrl),
     device: { operatingSystem, deviceName, appVersion: version },
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme ?? '';
+    },
     TimePicker: PreviewTimePicker,
   };
 }

@@ -47,6 +47,17 @@ it.each([
   }
 );
 
+it.each([
+  ['dark', 'dark'],
+  [null, 'unspecified'],
+] as const)('passes the color scheme %s on as %s', (scheme, expectedScheme) => {
+  setUpPlatform('android');
+  const { Appearance } = jest.requireActual('react-native');
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  platform.setColorScheme(scheme);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
+});
+
 it('opens the dialer with a tel: URL', async () => {
   setUpPlatform('android');
   await platform.links.openDialer('+31612345678');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { getModel, getVersion } from 'react-native-device-info';
 import { network, onNetworkTypeChange } from './network';
 import { notifeePresenter } from './notifications/notifeePresenter';
@@ -32,6 +32,8 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
       // Since iOS 16, getDeviceName() returns only "iPhone".
       deviceName: getModel(),
     },
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme ?? 'unspecified'),
     TimePicker: isIos ? IosTimePicker : AndroidTimePicker,
   };
 }

@@ -86,5 +86,7 @@ export interface PlatformServices {
   network: NetworkStatus;
   links: PhoneLinks;
   device: DeviceInfo;
+  /** Themes the keyboard, dialogs and system bars. Null follows the phone. */
+  setColorScheme: (scheme: 'light' | 'dark' | null) => void;
   TimePicker: ComponentType<TimePickerProps>;
 }

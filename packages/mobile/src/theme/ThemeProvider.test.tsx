@@ -31,3 +31,19 @@ it('keeps the chosen appearance after a restart', async () => {
 
   expect(result.current.isDark).toBe(true);
 });
+
+it.each([
+  ['light', 'light'],
+  ['system', null],
+] as const)(
+  'sets the native color scheme for %s to %s',
+  async (appearance, scheme) => {
+    const platform = createFakePlatform();
+    const { result } = await renderTheme(platform);
+    await act(async () => result.current.setAppearance('dark'));
+
+    await act(async () => result.current.setAppearance(appearance));
+
+    expect(platform.setColorScheme).toHaveBeenLastCalledWith(scheme);
+  }
+);

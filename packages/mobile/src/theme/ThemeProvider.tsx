@@ -1,4 +1,4 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
@@ -32,11 +32,16 @@ const AppearanceContext = createContext<StoreApi<AppearanceState> | null>(null);
 const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const { storage } = usePlatform();
+  const { storage, setColorScheme } = usePlatform();
   const [store] = useState(() => createAppearanceStore(storage));
   const appearance = useStore(store, state => state.appearance);
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(
+    () => setColorScheme(appearance === 'system' ? null : appearance),
+    [appearance, setColorScheme]
+  );
 
   return (
     <AppearanceContext value={store}>
