@@ -1,6 +1,6 @@
 // Answers the app's HTTP requests in place of the server.
 
-import type { ErrorCode } from '../src/services/types';
+import type { ErrorCode, PanelEvent } from '../src/services/types';
 import { buildUser } from './fixtures';
 
 export const API_URL = 'https://api.wardline.test';
@@ -93,5 +93,18 @@ export function installFakeApi() {
     setReachable(value: boolean) {
       isReachable = value;
     },
+  };
+}
+
+/** Answers GET /events from `events`, with the offset as the cursor. */
+export function serveEvents(events: PanelEvent[]) {
+  return ({ query: { panelId, type, cursor, limit } }: RecordedRequest) => {
+    const matches = events
+      .filter(event => !panelId || event.panelId === panelId)
+      .filter(event => !type || event.type === type);
+    const start = Number(cursor ?? 0);
+    const end = start + Number(limit);
+    const nextCursor = end < matches.length ? String(end) : null;
+    return { items: matches.slice(start, end), nextCursor };
   };
 }

@@ -52,3 +52,7 @@ it.each([
 it('pads the seconds of a countdown', () => {
   expect(formatCountdown(61)).toBe('1:01');
 });
+
+it('uses the phone’s timezone for a name that Intl does not know', () => {
+  expect(formatTime(NOW, 'Europe/Future_City')).toBe('00:30');
+});

@@ -234,6 +234,24 @@ describe('the text fallback', () => {
     expect(app.result.current.error?.code).toBe('noMessagingApp');
   });
 
+  it('keeps the password out of the error of a failed sms: link', async () => {
+    const app = await renderArming();
+    app.platform.links.openTextMessage.mockRejectedValue(
+      new Error('Could not open URL sms:+447400123470?body=0888%20ARM')
+    );
+    app.platform.setOnline(false);
+    await app.sendCommand();
+    await act(() => app.result.current.sendText());
+    expect(app.result.current.error?.message).not.toContain('0888');
+  });
+
+  it('is offered when the server limits the request rate', async () => {
+    const app = await renderArming();
+    app.api.fail(COMMANDS_ROUTE, 429, 'rateLimited');
+    await app.sendCommand('disarm');
+    expect(app.result.current.textFallback?.type).toBe('disarm');
+  });
+
   it('does not send the offline command when the network returns', async () => {
     const app = await renderArming();
     app.platform.setOnline(false);

@@ -60,3 +60,28 @@ it('keeps the address when the user goes back to correct it', async () => {
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.con');
 });
+
+describe('after a sign-out', () => {
+  const NOTICE = 'Signed out without a connection';
+
+  async function signOut(isReachable: boolean) {
+    const { api } = await renderApp();
+    api.on('POST /auth/sign-out');
+    await pressControl('Account');
+    api.setReachable(isReachable);
+    await pressControl('Sign out');
+    await pressControl('Sign out');
+  }
+
+  it('says that the server was not reached', async () => {
+    await signOut(false);
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('shows no notice when the server ended the session', async () => {
+    await signOut(true);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});

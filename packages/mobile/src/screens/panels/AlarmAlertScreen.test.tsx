@@ -207,6 +207,19 @@ describe('outcome', () => {
     expect(screen.queryByRole('button', { name: 'Disarm' })).toBeNull();
   });
 
+  it('says that the panel was armed again after the disarm', async () => {
+    await raiseAlarm({
+      panel: { state: 'armed', lastSeenAt: AFTER_ALARM },
+      events: [
+        buildEvent({ type: 'disarmed', actorName: 'Alex', at: AFTER_ALARM }),
+      ],
+    });
+
+    expect(
+      screen.getByText(/^Disarmed by Alex at .*, then armed again$/)
+    ).toBeOnTheScreen();
+  });
+
   it('ignores a disarm from before the alarm', async () => {
     await raiseAlarm({
       panel: { state: 'disarmed', lastSeenAt: BEFORE_ALARM },
@@ -223,5 +236,27 @@ describe('outcome', () => {
     });
 
     expect(screen.queryByText(/disarmed/i)).toBeNull();
+  });
+});
+
+describe('a panel that is not in the cached list', () => {
+  function raiseOtherAlarm() {
+    return raiseAlarm({ notification: { panelId: 'panel-2' } });
+  }
+
+  it('counts as removed while the list is current', async () => {
+    await raiseOtherAlarm();
+
+    expect(screen.getByText(/no longer in your list/)).toBeOnTheScreen();
+  });
+
+  it('explains the text to send by hand while offline', async () => {
+    const { platform } = await raiseOtherAlarm();
+    platform.setOnline(false);
+
+    await pressControl('Disarm');
+
+    expect(screen.getByText(/password, a space and DISARM/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Send by text/)).toBeNull();
   });
 });

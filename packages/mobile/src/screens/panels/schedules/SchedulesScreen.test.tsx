@@ -121,3 +121,31 @@ it('disables Add at twenty entries', async () => {
   );
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
 });
+
+describe('dismissing the editor', () => {
+  async function dismissEditedEntry() {
+    await openSchedules([]);
+    await pressControl('Add');
+    await typeText('Time', '06:15');
+    await pressControl('Dismiss');
+  }
+
+  it('closes at once without an edit', async () => {
+    await openSchedules([]);
+    await pressControl('Add');
+    await pressControl('Dismiss');
+    expect(screen.queryByLabelText('Dismiss')).toBeNull();
+  });
+
+  it('keeps the edit on Keep editing', async () => {
+    await dismissEditedEntry();
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('06:15');
+  });
+
+  it('drops the edit on Discard changes', async () => {
+    await dismissEditedEntry();
+    await pressControl('Discard changes');
+    expect(screen.queryByLabelText('Dismiss')).toBeNull();
+  });
+});
