@@ -79,6 +79,7 @@ export function createFakePlatform() {
     requestPermission: jest.fn().mockResolvedValue('granted'),
     getAlarmReadiness: jest.fn().mockResolvedValue({
       isAlarmChannelEnabled: true,
+      isAlarmVolumeMuted: false,
       canBypassDoNotDisturb: true,
       isBatteryOptimized: false,
     }),

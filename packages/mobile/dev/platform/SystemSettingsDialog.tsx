@@ -48,6 +48,11 @@ export function SystemSettingsDialog(): ReactElement {
       {settings.operatingSystem === 'android' && (
         <>
           {renderCheckbox(
+            'Mute alarm volume',
+            settings.isAlarmVolumeMuted,
+            isAlarmVolumeMuted => ({ isAlarmVolumeMuted })
+          )}
+          {renderCheckbox(
             'Override Do Not Disturb',
             settings.canBypassDoNotDisturb,
             canBypassDoNotDisturb => ({ canBypassDoNotDisturb })

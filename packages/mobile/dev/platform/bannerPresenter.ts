@@ -5,16 +5,17 @@ import { removeNotification, useSystemUi } from './systemUiStore';
 
 export const bannerPresenter: NotificationPresenter = {
   display(notification) {
-    const { permission, isAlarmChannelEnabled } = readPreviewSettings();
-    const isChannelBlocked =
-      getNotificationContent(notification).isAlarm && !isAlarmChannelEnabled;
-    if (permission !== 'granted' || isChannelBlocked) {
+    const { permission, isAlarmChannelEnabled, isAlarmVolumeMuted } =
+      readPreviewSettings();
+    const { isAlarm } = getNotificationContent(notification);
+    if (permission !== 'granted' || (isAlarm && !isAlarmChannelEnabled)) {
       return Promise.resolve(false);
     }
     useSystemUi.setState(({ notifications }) => ({
       notifications: [notification, ...notifications],
     }));
-    return Promise.resolve(true);
+    // As on Android, a muted alarm is posted but does not count as displayed.
+    return Promise.resolve(!(isAlarm && isAlarmVolumeMuted));
   },
   dismiss(notificationId) {
     removeNotification(notificationId);

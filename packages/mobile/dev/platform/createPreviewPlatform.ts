@@ -40,6 +40,7 @@ const notifications: NotificationSettings = {
     const isAndroid = settings.operatingSystem === 'android';
     return Promise.resolve({
       isAlarmChannelEnabled: settings.isAlarmChannelEnabled,
+      isAlarmVolumeMuted: isAndroid ? settings.isAlarmVolumeMuted : null,
       canBypassDoNotDisturb: isAndroid ? settings.canBypassDoNotDisturb : null,
       isBatteryOptimized: isAndroid ? settings.isBatteryOptimized : null,
     });

@@ -22,6 +22,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   deviceName: 'Preview phone',
   permission: 'granted',
   isAlarmChannelEnabled: true,
+  isAlarmVolumeMuted: false,
   canBypassDoNotDisturb: true,
   isBatteryOptimized: false,
   isKeystoreAvailable: true,

@@ -8,7 +8,7 @@ import {
 } from './useNotifications';
 
 export type AlarmCheckId =
-  'connection' | 'permission' | 'sound' | 'doNotDisturb' | 'battery';
+  'connection' | 'permission' | 'sound' | 'volume' | 'doNotDisturb' | 'battery';
 
 export interface AlarmCheck {
   id: AlarmCheckId;
@@ -73,8 +73,12 @@ export function useAlarmChecks(): AlarmChecks {
     return { ...queryState, report: undefined };
   }
 
-  const { isAlarmChannelEnabled, canBypassDoNotDisturb, isBatteryOptimized } =
-    readiness;
+  const {
+    isAlarmChannelEnabled,
+    isAlarmVolumeMuted,
+    canBypassDoNotDisturb,
+    isBatteryOptimized,
+  } = readiness;
   const openChannel = (): Promise<void> =>
     notifications.openSettings('alarmChannel');
   const checks = [
@@ -85,6 +89,11 @@ export function useAlarmChecks(): AlarmChecks {
       permission === 'undetermined' ? request : openSettings
     ),
     ...checkSetting('sound', isAlarmChannelEnabled, openChannel),
+    ...checkSetting(
+      'volume',
+      isAlarmVolumeMuted === null ? null : !isAlarmVolumeMuted,
+      () => notifications.openSettings('volume')
+    ),
     ...checkSetting('doNotDisturb', canBypassDoNotDisturb, openChannel),
     ...checkSetting(
       'battery',

@@ -79,5 +79,10 @@ export function useTestAlarm(): UseMutationResult<
   void
 > {
   const scope = useSessionScope();
-  return useMutation({ mutationFn: () => measureTestAlarm(scope) });
+  const { refetch: refetchReadiness } = useAlarmReadiness();
+  return useMutation({
+    mutationFn: () => measureTestAlarm(scope),
+    // The volume keys change a setting without a return to the foreground.
+    onMutate: () => void refetchReadiness(),
+  });
 }

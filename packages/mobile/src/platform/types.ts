@@ -39,6 +39,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 /** A field is null where the operating system has no such setting. */
 export interface AlarmReadiness {
   isAlarmChannelEnabled: boolean | null;
+  isAlarmVolumeMuted: boolean | null;
   canBypassDoNotDisturb: boolean | null;
   isBatteryOptimized: boolean | null;
 }
@@ -48,7 +49,7 @@ export interface NotificationSettings {
   requestPermission(): Promise<NotificationPermission>;
   getAlarmReadiness(): Promise<AlarmReadiness>;
   openSettings(
-    page: 'notifications' | 'alarmChannel' | 'battery'
+    page: 'notifications' | 'alarmChannel' | 'volume' | 'battery'
   ): Promise<void>;
 }
 

@@ -39,9 +39,15 @@ describe('on Android', () => {
     phone.NotifeeApiModule.isBatteryOptimizationEnabled.mockResolvedValue(true);
     expect(await settings.getAlarmReadiness()).toEqual({
       isAlarmChannelEnabled: true,
+      isAlarmVolumeMuted: false,
       canBypassDoNotDisturb: false,
       isBatteryOptimized: true,
     });
+  });
+
+  it('reports a muted alarm volume', async () => {
+    phone.AlarmDelivery.isAlarmVolumeMuted.mockResolvedValue(true);
+    expect((await settings.getAlarmReadiness()).isAlarmVolumeMuted).toBe(true);
   });
 
   it.each([
@@ -81,6 +87,13 @@ describe('on Android', () => {
       ).toHaveBeenCalledWith(channelId);
     }
   );
+
+  it('opens the sound settings for the volume page', async () => {
+    await settings.openSettings('volume');
+    expect(phone.Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.SOUND_SETTINGS'
+    );
+  });
 
   it('opens the battery optimisation page', async () => {
     await settings.openSettings('battery');

@@ -48,6 +48,7 @@ async function getAndroidReadiness(): Promise<AlarmReadiness> {
       (channel.importance ?? AndroidImportance.NONE) >=
         AndroidImportance.DEFAULT &&
       channel.soundURI !== undefined,
+    isAlarmVolumeMuted: await getAlarmDeliveryModule().isAlarmVolumeMuted(),
     canBypassDoNotDisturb: channel && channel.bypassDnd === true,
     isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
   };
@@ -57,6 +58,8 @@ async function getIosReadiness(): Promise<AlarmReadiness> {
   const { ios } = await notifee.getNotificationSettings();
   return {
     isAlarmChannelEnabled: ios.sound === IOSNotificationSetting.ENABLED,
+    // iOS does not expose its silent switch or Focus.
+    isAlarmVolumeMuted: null,
     // Notifee does not expose the Time Sensitive setting.
     canBypassDoNotDisturb: null,
     isBatteryOptimized: null,
@@ -67,13 +70,10 @@ function getAlarmReadiness(): Promise<AlarmReadiness> {
   return Platform.OS === 'ios' ? getIosReadiness() : getAndroidReadiness();
 }
 
-/** iOS does not expose its silent switch or Focus, so only Android reads the volume. */
 export async function isAlarmAudible(): Promise<boolean> {
-  const { isAlarmChannelEnabled } = await getAlarmReadiness();
-  const isVolumeMuted =
-    Platform.OS === 'android' &&
-    (await getAlarmDeliveryModule().isAlarmVolumeMuted());
-  return isAlarmChannelEnabled !== false && !isVolumeMuted;
+  const { isAlarmChannelEnabled, isAlarmVolumeMuted } =
+    await getAlarmReadiness();
+  return isAlarmChannelEnabled !== false && isAlarmVolumeMuted !== true;
 }
 
 export const notificationSettings: NotificationSettings = {
@@ -90,6 +90,8 @@ export const notificationSettings: NotificationSettings = {
         return notifee.openNotificationSettings();
       case 'alarmChannel':
         return notifee.openNotificationSettings(CHANNEL_IDS.alarm);
+      case 'volume':
+        return Linking.sendIntent('android.settings.SOUND_SETTINGS');
       case 'battery':
         return notifee.openBatteryOptimizationSettings();
     }

@@ -15,6 +15,7 @@ function setReadiness(
 ) {
   platform.notifications.getAlarmReadiness.mockResolvedValue({
     isAlarmChannelEnabled: true,
+    isAlarmVolumeMuted: false,
     canBypassDoNotDisturb: true,
     isBatteryOptimized: false,
     ...overrides,
@@ -24,6 +25,7 @@ function setReadiness(
 function configureIphone(platform: FakePlatform) {
   platform.device.operatingSystem = 'ios';
   setReadiness(platform, {
+    isAlarmVolumeMuted: null,
     canBypassDoNotDisturb: null,
     isBatteryOptimized: null,
   });
@@ -54,6 +56,7 @@ describe('Alarm check', () => {
 
   it.each([
     ['Turn on the sound', 'alarmChannel', { isAlarmChannelEnabled: false }],
+    ['Open sound settings', 'volume', { isAlarmVolumeMuted: true }],
     ['Let alarms through', 'alarmChannel', { canBypassDoNotDisturb: false }],
     ['Open battery settings', 'battery', { isBatteryOptimized: true }],
   ])('offers "%s", which opens the %s page', async (label, page, overrides) => {
@@ -72,6 +75,24 @@ describe('Alarm check', () => {
 
     expect(screen.getByText('This phone may not wake you')).toBeTruthy();
     expect(screen.getByText('Notifications are off')).toBeTruthy();
+  });
+
+  it('is not ready while the alarm volume is muted', async () => {
+    await openAlarmCheck(phone =>
+      setReadiness(phone, { isAlarmVolumeMuted: true })
+    );
+
+    expect(screen.getByText('The alarm volume is muted')).toBeTruthy();
+    expect(screen.queryByText(READY)).toBeNull();
+  });
+
+  it('detects a volume that is muted while the screen is open', async () => {
+    const { platform } = await openAlarmCheck();
+    setReadiness(platform, { isAlarmVolumeMuted: true });
+    await pressControl('Send a test alarm');
+    await advanceTime();
+
+    expect(screen.getByText('The alarm volume is muted')).toBeTruthy();
   });
 
   it('is not ready while the socket is down', async () => {

@@ -27,6 +27,10 @@
     <intent>
       <action android:name="android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS" />
     </intent>
+    <!-- So does Linking.sendIntent. -->
+    <intent>
+      <action android:name="android.settings.SOUND_SETTINGS" />
+    </intent>
   </queries>
 
   <application

@@ -37,6 +37,14 @@ const CHECK_TEXTS: Record<AlarmCheckId, CheckTexts> = {
     advice: 'Their sound is off in this phone’s notification settings.',
     fixLabel: 'Turn on the sound',
   },
+  volume: {
+    name: 'Alarm volume',
+    passed: 'Not muted',
+    problem: 'The alarm volume is muted',
+    advice:
+      'Turn up this phone’s alarm volume. If Do Not Disturb is on, let it allow alarms.',
+    fixLabel: 'Open sound settings',
+  },
   doNotDisturb: {
     name: 'Do Not Disturb',
     passed: 'Alarms override it',
