@@ -3,6 +3,7 @@
 
 import type {
   InfiniteData,
+  Query,
   QueryClient,
   QueryKey,
   UseInfiniteQueryOptions,
@@ -11,6 +12,7 @@ import type {
 import type { ApiClient } from '../services/client';
 import { listEvents } from '../services/events';
 import type { EventFilter, EventPage, PanelEvent } from '../services/types';
+import { insertEvent } from './eventInsertion';
 import { refreshQueries } from './queryClient';
 import { getEventsKey, getPanelResourceKey, queryKeys } from './queryKeys';
 
@@ -112,10 +114,15 @@ export function getEventsOptions(
   };
 }
 
+function canHoldEvent({ queryKey }: Query, event: EventFilter): boolean {
+  return matchesFilter(event, queryKey[1] as EventFilter);
+}
+
 /** Refetches the lists that can hold `event`, or all lists without it. */
 export async function refreshEvents(
   queryClient: QueryClient,
-  event: EventFilter = {}
+  event: EventFilter = {},
+  skippedLists: Query[] = []
 ): Promise<void> {
   await Promise.all([
     refreshQueries(queryClient, {
@@ -127,10 +134,34 @@ export async function refreshEvents(
     refreshQueries(queryClient, { queryKey: queryKeys.latestEvents }),
     refreshQueries(queryClient, {
       queryKey: queryKeys.events,
-      predicate: ({ queryKey }) =>
-        matchesFilter(event, queryKey[1] as EventFilter),
+      predicate: list =>
+        canHoldEvent(list, event) && !skippedLists.includes(list),
     }),
   ]);
+}
+
+/** A fetch in flight would overwrite an insertion; a failed one left a gap. */
+function isSettledLongList({ state }: Query): boolean {
+  return (
+    state.status === 'success' &&
+    state.fetchStatus === 'idle' &&
+    (state.data as EventPages).pages.length > 1
+  );
+}
+
+/** Inserts `event` into long lists, whose refetch costs a request per page. */
+export function storeEvent(queryClient: QueryClient, event: PanelEvent): void {
+  const longLists = queryClient.getQueryCache().findAll({
+    queryKey: queryKeys.events,
+    predicate: list => canHoldEvent(list, event) && isSettledLongList(list),
+  });
+  longLists.forEach(({ queryKey }) =>
+    queryClient.setQueryData<EventPages>(
+      queryKey,
+      data => data && { ...data, pages: insertEvent(data.pages, event) }
+    )
+  );
+  void refreshEvents(queryClient, event, longLists);
 }
 
 export function dropOlderPages(

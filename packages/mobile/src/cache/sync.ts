@@ -7,7 +7,11 @@ import { getAccount } from '../services/account';
 import { selectIsLive, setServerTime } from '../stores/connection';
 import { subscribeToForeground } from '../stores/foreground';
 import type { SessionScope } from '../stores/sessionScope';
-import { getLatestEventsOptions, refreshEvents } from './eventCache';
+import {
+  getLatestEventsOptions,
+  refreshEvents,
+  storeEvent,
+} from './eventCache';
 import { refreshQueries, subscribeToFetchResults } from './queryClient';
 import { getCommandKey, getPanelResourceKey, queryKeys } from './queryKeys';
 import { prefetchQuietPanelEvents } from './quietPanels';
@@ -45,9 +49,9 @@ function subscribeToServerEvents(scope: SessionScope): Unsubscribe[] {
     push.onServerEvent('command.changed', command => {
       queryClient.setQueryData(getCommandKey(command.id), command);
     }),
-    push.onServerEvent('event.created', event => {
-      void refreshEvents(queryClient, event);
-    }),
+    push.onServerEvent('event.created', event =>
+      storeEvent(queryClient, event)
+    ),
     push.onServerEvent('session.revoked', scope.discardSession),
     push.onServerEvent('resync', () => void refreshQueries(queryClient)),
   ];

@@ -15,7 +15,7 @@ export interface EventHistory {
 }
 
 /**
- * Each new event refetches every loaded page, so a long list shrinks to its
+ * Each reconnect refetches every loaded page, so a long list shrinks to its
  * first page when its screen loses focus, and then calls `onShrink`.
  */
 export function useEventHistory(
