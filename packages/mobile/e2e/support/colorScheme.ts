@@ -9,7 +9,10 @@ export async function setColorScheme(
   await page.evaluate(async () => {
     // A media query reports its change with the next frame.
     await new Promise(requestAnimationFrame);
-    await new Promise(resolve => requestIdleCallback(resolve));
+    // Without a timeout, Chromium can defer the callback until the next frame.
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 1000 })
+    );
     const finiteAnimations = document
       .getAnimations()
       .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);

@@ -23,6 +23,8 @@ interface Props<Values extends FieldValues, Output> extends Omit<
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
+  /** For a field too narrow for its message, which the caller then shows. */
+  isErrorHidden?: boolean;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -30,6 +32,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  isErrorHidden = false,
   style,
   ...inputProps
 }: Props<Values, Output>): ReactElement {
@@ -66,7 +69,7 @@ export function TextField<Values extends FieldValues, Output>({
         ]}
         {...inputProps}
       />
-      <FieldError message={error} />
+      {!isErrorHidden && <FieldError message={error} />}
       {hint && !error ? <Footnote>{hint}</Footnote> : null}
     </View>
   );

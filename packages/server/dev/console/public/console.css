@@ -30,7 +30,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    14px/1.4 system-ui,
+    14px/1.4 -apple-system,
+    Inter,
+    Roboto,
+    system-ui,
     sans-serif;
 }
 

@@ -88,8 +88,6 @@ function SettingsForm({
             )}
           />
         </View>
-
-        <SectionHeader title="Delays and siren" />
         <DelayFields control={control} />
         <ListGroup>
           <Controller

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { TextField, Touchable } from '../../../components';
+import { FieldError, TextField, Touchable } from '../../../components';
 import { spacing, useTheme } from '../../../theme';
 import type { zonesFormSchema } from '../../../validation/schemas';
 
@@ -20,38 +20,46 @@ interface Props {
 export function ZoneFields({ control, index, onRemove }: Props): ReactElement {
   const { tones } = useTheme();
   const zone = useWatch({ control, name: `zones.${index}.zone` });
+  const { errors } = useFormState({ control, name: `zones.${index}` });
+  const fieldErrors = errors.zones?.[index];
 
   return (
-    <View style={styles.row}>
-      <View style={styles.zone}>
-        <TextField
-          control={control}
-          name={`zones.${index}.zone`}
-          label="Zone"
-          keyboardType="number-pad"
-          autoComplete="off"
-          returnKeyType="done"
-          selectTextOnFocus
-        />
+    <View>
+      <View style={styles.row}>
+        <View style={styles.zone}>
+          <TextField
+            control={control}
+            name={`zones.${index}.zone`}
+            label="Zone"
+            isErrorHidden
+            keyboardType="number-pad"
+            autoComplete="off"
+            returnKeyType="done"
+            selectTextOnFocus
+          />
+        </View>
+        <View style={styles.name}>
+          <TextField
+            control={control}
+            name={`zones.${index}.name`}
+            label="Name"
+            isErrorHidden
+            placeholder="Front door"
+            autoCapitalize="sentences"
+            autoComplete="off"
+            returnKeyType="done"
+          />
+        </View>
+        <Touchable
+          aria-label={`Remove zone ${zone}`}
+          onPress={onRemove}
+          style={styles.remove}
+        >
+          <Trash size={20} color={tones.danger.foreground} />
+        </Touchable>
       </View>
-      <View style={styles.name}>
-        <TextField
-          control={control}
-          name={`zones.${index}.name`}
-          label="Name"
-          placeholder="Front door"
-          autoCapitalize="sentences"
-          autoComplete="off"
-          returnKeyType="done"
-        />
-      </View>
-      <Touchable
-        aria-label={`Remove zone ${zone}`}
-        onPress={onRemove}
-        style={styles.remove}
-      >
-        <Trash size={20} color={tones.danger.foreground} />
-      </Touchable>
+      <FieldError message={fieldErrors?.zone?.message} />
+      <FieldError message={fieldErrors?.name?.message} />
     </View>
   );
 }
