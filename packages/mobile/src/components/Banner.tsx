@@ -14,7 +14,7 @@ interface Props {
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  action?: Action;
+  action?: Action & { icon?: LucideIcon };
 }
 
 export function Banner({

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props extends Action {
+  /** Replaces the chevron, for an action that opens no screen. */
+  icon?: LucideIcon;
   tone?: Tone;
 }
 
@@ -14,6 +17,7 @@ interface Props extends Action {
 export function InlineAction({
   label,
   onPress,
+  icon: Icon = ChevronRight,
   tone = 'primary',
 }: Props): ReactElement {
   const { tones } = useTheme();
@@ -26,7 +30,7 @@ export function InlineAction({
       <Text variant="captionStrong" color={tone} style={styles.label}>
         {label}
       </Text>
-      <ChevronRight size={16} color={tones[tone].foreground} />
+      <Icon size={16} color={tones[tone].foreground} />
     </Touchable>
   );
 }
@@ -36,7 +40,7 @@ const styles = StyleSheet.create({
   action: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: spacing.xs,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
   },

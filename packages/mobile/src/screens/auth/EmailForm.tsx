@@ -49,7 +49,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: Props): ReactElement {
         onPress={() => void submitForm()}
       />
       <Text variant="caption" color="secondary" isCentered>
-        No password to remember. We email you a code.
+        No password needed. We email a code.
       </Text>
     </>
   );

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -41,7 +42,7 @@ export function SaveStatus({
           tone="danger"
           title="Not saved"
           message={getErrorMessage(error)}
-          action={{ label: 'Try again', onPress: onRetry }}
+          action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
         />
       )}
     </View>

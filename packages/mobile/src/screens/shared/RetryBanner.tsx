@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components';
 import { getErrorMessage } from '../../services/errors';
@@ -17,7 +18,7 @@ export function RetryBanner({ title, error, onRetry }: Props): ReactElement {
       icon={CircleAlert}
       title={title}
       message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Retry', icon: RotateCw, onPress: onRetry }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -76,7 +77,7 @@ export function PanelHero({ panel }: { panel: Panel }): ReactElement {
         <Banner
           tone="danger"
           message={getErrorMessage(error)}
-          action={{ label: 'Dismiss', onPress: arming.reset }}
+          action={{ label: 'Dismiss', icon: X, onPress: arming.reset }}
         />
       )}
       <TextFallbackSheet panelName={panel.name} arming={arming} />
