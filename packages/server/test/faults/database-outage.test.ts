@@ -37,7 +37,6 @@ async function setUpPanel(deployment: Deployment) {
   return { instance, phone, panel: await deployment.pairPanel(phone) };
 }
 
-/** Returns a promise that loses a race against every answer that the app would show. */
 function rejectAtAppTimeout(): Promise<never> {
   const signal = AbortSignal.timeout(APP_TIMEOUT_MS);
   return new Promise((_resolve, reject) => {

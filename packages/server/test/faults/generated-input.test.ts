@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { Deployment, PASSWORD, type Instance } from './support/deployment.js';
+import {
+  Deployment,
+  PASSWORD,
+  LEAKED_PASSWORD_PATTERN,
+  type Instance,
+} from './support/deployment.js';
 import {
   createRequestArbitrary,
   ERROR_CODES,
@@ -85,7 +90,7 @@ async function setUpOwner(path: string) {
 async function checkResponse(operation: Operation, response: Response) {
   const text = await response.text();
   expect(response.status, text).toBeLessThan(500);
-  expect(text).not.toMatch(new RegExp(`\\b${PASSWORD}\\b`));
+  expect(text).not.toMatch(LEAKED_PASSWORD_PATTERN);
   if (!response.ok) expect(JSON.parse(text).code).toBeOneOf(ERROR_CODES!);
   else expect(operation.responses).toHaveProperty(String(response.status));
 }

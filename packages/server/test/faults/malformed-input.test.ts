@@ -11,6 +11,7 @@ import type { ConnectedPhone } from './support/connected-phone.js';
 import {
   Deployment,
   PASSWORD,
+  LEAKED_PASSWORD_PATTERN,
   type Instance,
   type PairedPanel,
 } from './support/deployment.js';
@@ -151,9 +152,7 @@ describe('the HTTP server', () => {
         '"route":"/panels","status":400'
       )
     );
-    expect(deployment.getServerOutput()).not.toMatch(
-      new RegExp(`\\b${PASSWORD}\\b`)
-    );
+    expect(deployment.getServerOutput()).not.toMatch(LEAKED_PASSWORD_PATTERN);
   });
 });
 

@@ -3,7 +3,7 @@ import { NOTIFIED_EVENT_TYPES } from '../../src/push/push.dto.js';
 import { waitUntil } from '../support/wait-until.js';
 import {
   Deployment,
-  PASSWORD,
+  LEAKED_PASSWORD_PATTERN,
   type PairedPanel,
 } from './support/deployment.js';
 import {
@@ -149,7 +149,7 @@ describe(`${FAULT_REPORT_COUNT} reports under the faults of seed ${FAULT_SEED}`,
 
     expect(output).toContain('Database connection lost');
     expect(secrets.filter(secret => output.includes(secret))).toEqual([]);
-    expect(output.match(new RegExp(`.*\\b${PASSWORD}\\b.*`))).toBeNull();
+    expect(output.match(LEAKED_PASSWORD_PATTERN)?.[0]).toBeUndefined();
   });
 
   it('loses no process except by SIGKILL', async () => {

@@ -21,6 +21,8 @@ import { SmsGateway } from './sms-gateway.js';
 import { TcpProxy } from './tcp-proxy.js';
 
 export const PASSWORD = '088817';
+/** Matches the password, but not the same digits inside a time or an id. */
+export const LEAKED_PASSWORD_PATTERN = new RegExp(`\\b${PASSWORD}\\b`);
 
 export interface Instance {
   url: string;
@@ -106,7 +108,7 @@ export class Deployment {
     return phone;
   }
 
-  /** Resolves after the configuration import, when no text is in transit. */
+  /** Resolves when `owner` has the panel with its imported configuration. */
   async pairPanel(
     owner: ConnectedPhone,
     exitDelaySec = 0
@@ -144,7 +146,7 @@ export class Deployment {
     return this.processes.map(process => process.getOutput()).join('');
   }
 
-  /** Returns one value per process: null for each that had not exited by itself. */
+  /** Returns each process's exit code, or null when a signal ended it. */
   stopProcesses(): Promise<(number | null)[]> {
     return Promise.all(this.processes.map(process => process.stop('SIGKILL')));
   }
