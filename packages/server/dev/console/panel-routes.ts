@@ -15,18 +15,26 @@ import {
 
 const PANEL_PATH = '/api/panels/:simNumber';
 
-const paramsSchema = z.object({ simNumber: phoneNumberSchema });
+const simNumberSchema = z.object({ simNumber: phoneNumberSchema });
 
 export function registerPanelRoutes(
   server: FastifyInstance,
   { simulator, driver }: DevEnvironment
 ): void {
   function getPanel(request: FastifyRequest): SimulatedPanel {
-    const { simNumber } = paramsSchema.parse(request.params);
+    const { simNumber } = simNumberSchema.parse(request.params);
     const panel = simulator.findPanel(simNumber);
     if (!panel)
       throw new HttpError(404, `No simulated panel has the SIM ${simNumber}`);
     return panel;
+  }
+
+  function assertSimNumberUnused(simNumber: string): void {
+    if (simulator.findPanel(simNumber))
+      throw new HttpError(
+        409,
+        `A simulated panel already has the SIM ${simNumber}`
+      );
   }
 
   /** `applyInput` returns false when the panel rejects the input. */
@@ -69,14 +77,15 @@ export function registerPanelRoutes(
 
   server.post('/api/panels', (request, reply) => {
     const options = newPanelSchema.parse(request.body);
-    if (simulator.findPanel(options.simNumber)) {
-      throw new HttpError(
-        409,
-        `A simulated panel already has the SIM ${options.simNumber}`
-      );
-    }
+    assertSimNumberUnused(options.simNumber);
     const panel = simulator.addPanel(options);
     return reply.code(201).send(createPanelView(panel, simulator));
+  });
+  server.post(`${PANEL_PATH}/sim-card`, request => {
+    const { simNumber } = simNumberSchema.parse(request.body);
+    assertSimNumberUnused(simNumber);
+    const panel = simulator.replaceSimCard(getPanel(request), simNumber);
+    return createPanelView(panel, simulator);
   });
   server.get(PANEL_PATH, request =>
     createPanelView(getPanel(request), simulator)

@@ -58,6 +58,13 @@ export class Simulator {
     return this.restorePanel({ state, relayMode: 'ack' });
   }
 
+  /** Moves `panel` to `simNumber`. It keeps its pairing and its configuration. */
+  replaceSimCard(panel: SimulatedPanel, simNumber: string): SimulatedPanel {
+    const state = { ...panel.getState(), simNumber };
+    this.panelsBySimNumber.delete(panel.simNumber);
+    return this.restorePanel({ state, relayMode: 'ack' });
+  }
+
   findPanel(simNumber: string): SimulatedPanel | undefined {
     return this.panelsBySimNumber.get(simNumber);
   }

@@ -122,11 +122,29 @@ describe('the console', () => {
     ).toMatchObject({ password: '0888' });
   });
 
+  it('moves a panel to the number of its new SIM card', async () => {
+    const previousPath = '/api/panels/+447700900301';
+    await postToConsole('/api/panels', {
+      simNumber: '+447700900301',
+      password: '2580',
+    });
+    await postToConsole(`${previousPath}/sim-card`, {
+      simNumber: '+447700900302',
+    });
+    expect(
+      (await devConsole.inject('/api/panels/+447700900302')).json()
+    ).toMatchObject({ password: '2580' });
+    expect(await devConsole.inject(previousPath)).toMatchObject({
+      statusCode: 404,
+    });
+  });
+
   it.each([
     [400, `${HOME_PATH}/sensor-trips`, { zone: 0 }],
     [400, '/api/clock/advance', { seconds: -1 }],
     [404, '/api/panels/+447700900999/tamper', {}],
     [409, '/api/panels', UNPAIRED_PANEL],
+    [409, `${HOME_PATH}/sim-card`, UNPAIRED_PANEL],
     [409, `${HOME_PATH}/keypad`, { action: 'disarm', password: '0000' }],
   ])('answers %i to POST %s with %j', async (statusCode, url, payload) => {
     expect(await postToConsole(url, payload)).toMatchObject({ statusCode });

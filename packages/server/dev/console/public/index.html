@@ -39,7 +39,10 @@
           <div>
             <h2>Sign in as</h2>
             <ul id="accounts"></ul>
-            <p class="secondary">Any other email makes a new account.</p>
+            <p class="secondary">
+              Any other email makes a new account. For a second phone, open this
+              page in a private window.
+            </p>
           </div>
           <div class="code-box" aria-live="polite">
             <h2>Newest code</h2>
@@ -184,10 +187,11 @@
             </details>
 
             <details>
-              <summary>Pairing mode and installer menu</summary>
+              <summary>Pairing mode, SIM card and installer menu</summary>
               <p class="secondary">These enter the master code for you.</p>
               <div class="row">
                 <button data-input="pairing-mode">Start pairing mode</button>
+                <button id="replace-sim-card">Replace SIM card</button>
                 <button data-input="factory-reset" class="destructive">
                   Erase pairing and settings
                 </button>

@@ -15,6 +15,7 @@ const POLL_INTERVAL_MS = 500;
 const VISIBLE_EMAIL_COUNT = 30;
 const FIRST_NEW_SIM_NUMBER = 447700900200;
 const NEW_PANEL_PASSWORD = '0888';
+const SELECTION_KEY = 'selectedSimNumber';
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -22,7 +23,7 @@ const dateFormat = new Intl.DateTimeFormat('en-GB', {
 });
 
 let panels = [];
-let selectedSimNumber;
+let selectedSimNumber = sessionStorage.getItem(SELECTION_KEY);
 let lastRefreshId = 0;
 
 function createAccountItem({ email }) {
@@ -121,6 +122,7 @@ async function refreshPage() {
   const { overview, panel, emails, texts } = data;
   const time = new Date(overview.time);
   panels = overview.panels;
+  if (panel) sessionStorage.setItem(SELECTION_KEY, panel.simNumber);
   renderText('clock', `Server clock: ${dateFormat.format(time)}`);
   renderSignIn(overview);
   renderUnpairedPanel();
@@ -156,6 +158,14 @@ addClickListener('#new-panel', () => {
     simNumber: selectedSimNumber,
     password: NEW_PANEL_PASSWORD,
   });
+});
+addClickListener('#replace-sim-card', () => {
+  const previousSimNumber = getElement('sim-number').textContent;
+  selectedSimNumber = findUnusedSimNumber();
+  postJson(`/panels/${previousSimNumber}/sim-card`, {
+    simNumber: selectedSimNumber,
+  });
+  showToast('Now start pairing mode, then use Reconnect panel in the app.');
 });
 addClickListener('[data-seconds]', async button => {
   button.disabled = true;

@@ -35,8 +35,12 @@ export function getStateLabel(state) {
 export function getHint(panel) {
   if (!panel.hasPower) return STATE_HINTS.off;
   if (panel.relayMode !== 'ack') return RELAY_HINTS[panel.relayMode];
-  if (!panel.isPaired || panel.isInPairingMode)
+  if (panel.isPaired && panel.isInPairingMode)
+    return 'Pairing mode lasts 5 minutes. In the app, open the panel’s Settings, choose Reconnect panel and enter this SIM number.';
+  if (!panel.isPaired)
     return 'Ready to pair. In the app, choose Add panel and enter this SIM number and panel password.';
+  if (panel.powerSource === 'backup' && panel.state === 'disarmed')
+    return 'The battery lasts 10 hours. +1 h skips ahead.';
   return STATE_HINTS[panel.state];
 }
 
