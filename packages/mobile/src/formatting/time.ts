@@ -7,7 +7,7 @@ import { formatCount } from './text';
 export type Timestamp = string | number;
 
 const LOCALE = 'en-GB';
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 /** How often a label from formatDay is refreshed, so it follows midnight. */
 export const DAY_LABEL_INTERVAL_MS = MINUTE_MS;

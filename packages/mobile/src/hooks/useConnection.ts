@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { queryKeys } from '../cache/queryKeys';
+import { MINUTE_MS } from '../formatting/time';
 import type { ConnectionStatus } from '../platform/types';
 import { selectIsOffline, selectIsStale } from '../stores/connection';
 import { useSessionScope } from '../stores/sessionScope';
@@ -40,6 +41,10 @@ export function useServerClock(): () => number {
 /** The server's clock in epoch ms. Renders its caller every `intervalMs`. */
 export function useServerTime(intervalMs: number): number {
   const getServerTime = useServerClock();
+  // Also renders when the first response corrects a wrong device clock.
+  useStore(useSessionScope().connection, state =>
+    Math.round(state.clockOffsetMs / MINUTE_MS)
+  );
   const [, setTickCount] = useState(0);
   useEffect(() => {
     const timer = setInterval(

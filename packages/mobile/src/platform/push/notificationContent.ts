@@ -51,7 +51,7 @@ export function getNotificationContent(
     case 'offline':
       return {
         title: `${panelName} is not answering`,
-        body: `Offline since ${time}. Check its power, signal and SIM credit.`,
+        body: `Found offline at ${time}. Check its power, signal and SIM credit.`,
         isAlarm: false,
       };
   }

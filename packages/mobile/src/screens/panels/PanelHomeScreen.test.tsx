@@ -190,9 +190,36 @@ describe('PIN pad', () => {
 
 describe('status', () => {
   it('shows the backup minutes during a power cut', async () => {
-    await openPanel({ powerSource: 'backup', backupMinutesLeft: 440 });
+    await openPanel({
+      powerSource: 'backup',
+      backupMinutesLeft: 440,
+      lastSeenAt: new Date().toISOString(),
+    });
 
     expect(screen.getByText(/440 minutes of backup left/)).toBeOnTheScreen();
+  });
+
+  it('drops the backup estimate of a panel that stopped answering', async () => {
+    await openPanel({
+      state: 'unknown',
+      powerSource: 'backup',
+      backupMinutesLeft: 30,
+      lastSeenAt: new Date().toISOString(),
+    });
+
+    expect(screen.getByText(/battery may be flat/)).toBeOnTheScreen();
+    expect(screen.queryByText(/30 min/)).toBeNull();
+  });
+
+  it('drops a backup estimate that has run out', async () => {
+    await openPanel({
+      powerSource: 'backup',
+      backupMinutesLeft: 2,
+      lastSeenAt: new Date().toISOString(),
+    });
+    await advanceTime(3 * 60_000);
+
+    expect(screen.getByText(/battery may be flat/)).toBeOnTheScreen();
   });
 
   it('names the actor and the zone of recent events', async () => {

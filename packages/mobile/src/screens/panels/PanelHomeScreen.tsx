@@ -1,7 +1,6 @@
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useLayoutEffect, type ReactElement } from 'react';
 import {
-  Banner,
   Button,
   EmptyState,
   ErrorState,
@@ -10,7 +9,6 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
-import { formatPowerCut, POWER_ICONS } from '../../formatting/power';
 import { usePanel, useRefreshPanels } from '../../hooks/usePanels';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/errors';
@@ -19,6 +17,7 @@ import { AccessLinks } from './home/AccessLinks';
 import { PanelGuidance } from './home/PanelGuidance';
 import { PanelHero } from './home/PanelHero';
 import { PanelLinks } from './home/PanelLinks';
+import { PowerCutBanner } from './home/PowerCutBanner';
 import { RecentEvents } from './home/RecentEvents';
 import { RefreshButton } from './home/RefreshButton';
 import { StatusTiles } from './home/StatusTiles';
@@ -82,13 +81,7 @@ export function PanelHomeScreen({
     // A notification can switch this route to another panel.
     <Screen key={panelId} isRefreshing={isRefreshing} onRefresh={refresh}>
       <ConnectionNotice />
-      {panel.powerSource === 'backup' && (
-        <Banner
-          tone="warning"
-          icon={POWER_ICONS.backup}
-          message={formatPowerCut(panel)}
-        />
-      )}
+      {panel.powerSource === 'backup' && <PowerCutBanner panel={panel} />}
       <PanelHero panel={panel} />
       <PanelGuidance panel={panel} />
       <StatusTiles panel={panel} />

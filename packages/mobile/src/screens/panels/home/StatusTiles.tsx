@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { formatBackupLeft, POWER_ICONS } from '../../../formatting/power';
+import { MINUTE_MS } from '../../../formatting/time';
+import { useServerTime } from '../../../hooks/useConnection';
 import type { Panel } from '../../../services/types';
 import { spacing, useTheme } from '../../../theme';
 
@@ -46,6 +48,9 @@ function Tile({
 }
 
 export function StatusTiles({ panel }: { panel: Panel }): ReactElement {
+  const now = useServerTime(MINUTE_MS);
+  const mainsDetail =
+    panel.state === 'unknown' ? 'When last heard' : 'Backup 10 h';
   const isOnBackup = panel.powerSource === 'backup';
   return (
     <View style={styles.tiles}>
@@ -53,7 +58,7 @@ export function StatusTiles({ panel }: { panel: Panel }): ReactElement {
         icon={POWER_ICONS[panel.powerSource]}
         title={isOnBackup ? 'On backup' : 'Mains power'}
         detail={
-          isOnBackup ? (formatBackupLeft(panel) ?? 'Battery') : 'Backup 10 h'
+          isOnBackup ? (formatBackupLeft(panel, now) ?? 'Battery') : mainsDetail
         }
         isWarning={isOnBackup}
       />

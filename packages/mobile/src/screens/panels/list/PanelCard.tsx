@@ -34,7 +34,7 @@ export const PanelCard = memo(function PanelCard({
     siteLabel,
     panel.role === 'member' && 'Shared with you',
   ]);
-  const power = formatPowerSource(panel);
+  const power = formatPowerSource(panel, now);
   const lastSeen = `Seen ${formatRelativeTime(panel.lastSeenAt, now)}`;
   const stateLabel = PANEL_STATES[panel.state].label;
 
