@@ -48,7 +48,7 @@ function waitForVerdict(
   });
 }
 
-function getFailure({ id, type, status, error }: Command): AppError {
+export function getFailure({ id, type, status, error }: Command): AppError {
   const message = `Command ${id} (${type}) ended with status ${status}`;
   if (status === 'failed') {
     return new AppError(error ?? 'unexpected', message);

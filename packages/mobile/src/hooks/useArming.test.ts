@@ -53,6 +53,20 @@ async function renderArming({
   };
 }
 
+describe('a command sent before the screen opened', () => {
+  it('reports its timeout', async () => {
+    const app = await renderArming();
+    await app.emitCommand({ status: 'timedOut' });
+    expect(app.result.current.error?.code).toBe('timedOut');
+  });
+
+  it('is ignored when it belongs to another panel', async () => {
+    const app = await renderArming();
+    await app.emitCommand({ status: 'timedOut', panelId: 'panel-2' });
+    expect(app.result.current.error).toBeNull();
+  });
+});
+
 describe('following a command', () => {
   it('sends the stored password with its leading zero', async () => {
     const app = await renderArming();

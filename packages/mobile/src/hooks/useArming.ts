@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
+import { getFailure } from '../commands/followCommand';
 import { obtainPassword, sendWithPassword } from '../commands/sendWithPassword';
 import { buildCommandText, createCommand } from '../services/commands';
 import { AppError, hasErrorCode, type AppErrorCode } from '../services/errors';
-import type { ArmingType, Panel } from '../services/types';
+import type { ArmingType, Command, Panel } from '../services/types';
 import { selectIsLive, selectIsStale } from '../stores/connection';
 import { useSessionScope } from '../stores/sessionScope';
 import { useCommand } from './useCommand';
@@ -45,15 +46,39 @@ export function useArming(panelId: string): Arming {
   const isLive = useStore(scope.connection, selectIsLive);
   const isStale = useStore(scope.connection, selectIsStale);
   const [lastType, setLastType] = useState<ArmingType>('disarm');
-  const [textError, setTextError] = useState<AppError | null>(null);
+  // A failure that `flow` does not see.
+  const [externalError, setExternalError] = useState<AppError | null>(null);
 
   const flow = useCommand((type: ArmingType, followRequest) => {
     setLastType(type);
-    setTextError(null);
+    setExternalError(null);
     return sendWithPassword(scope, { panelId, type }, commandText =>
       followRequest(createCommand(scope.api, panelId, { type, commandText }))
     );
   });
+
+  // A command outlives the screen, or the app process, that sent it.
+  const reportUnfollowedFailure = useEffectEvent((command: Command) => {
+    const isArming = command.type === 'arm' || command.type === 'disarm';
+    const hasFailed =
+      command.status === 'timedOut' || command.error === 'wrongPassword';
+    if (
+      command.panelId === panelId &&
+      isArming &&
+      hasFailed &&
+      !flow.isPending
+    ) {
+      setExternalError(getFailure(command));
+    }
+  });
+  const { push } = scope.platform;
+  useEffect(
+    () =>
+      push.onServerEvent('command.changed', command =>
+        reportUnfollowedFailure(command)
+      ),
+    [push]
+  );
 
   async function sendText(): Promise<void> {
     flow.reset();
@@ -63,7 +88,9 @@ export function useArming(panelId: string): Arming {
         .openTextMessage(panel.simNumber, buildCommandText(password, lastType))
         // The cause is dropped: it quotes the URL, and with it the password.
         .catch(() =>
-          setTextError(new AppError('noMessagingApp', 'No app handles sms:'))
+          setExternalError(
+            new AppError('noMessagingApp', 'No app handles sms:')
+          )
         );
     }
   }
@@ -86,14 +113,14 @@ export function useArming(panelId: string): Arming {
       pendingType === null &&
       (confirmedState === 'disarmed' || confirmedState === 'unknown'),
     canDisarm: pendingType === null && confirmedState !== 'disarmed',
-    error: textFallback ? null : (textError ?? flow.error),
+    error: textFallback ? null : (externalError ?? flow.error),
     textFallback,
     canSendText: Boolean(panel),
     sendText,
     dismissTextFallback: flow.reset,
     reset() {
       flow.reset();
-      setTextError(null);
+      setExternalError(null);
     },
   };
 }
