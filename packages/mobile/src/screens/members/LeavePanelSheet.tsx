@@ -70,7 +70,7 @@ function LeaveConfirmation({ panel, onClose }: ContentProps): ReactElement {
       isOpen
       onClose={onClose}
       title={`Leave ${panel.name}?`}
-      message="You will no longer get its alarms, see its history, or arm and disarm it from the app. To come back, you need a new invite."
+      message="You will no longer get its alarms, see its history, or arm and disarm it from the app. To come back, you need a new invite. If your number is stored, the panel still calls or texts you until an owner clears it."
       confirmLabel="Leave panel"
       onConfirm={leavePanel}
       isLoading={departure.isPending}

@@ -49,7 +49,7 @@ function ReconnectForm({
           icon={CircleCheck}
           tone="success"
           title="Panel reconnected"
-          message="Check Numbers and Schedules: they now show what the panel holds."
+          message="Check Numbers and Schedules: they now show what the panel holds. If its number changed, tell everyone who calls or texts it."
         >
           <Button label="Done" onPress={() => navigation.goBack()} />
         </EmptyState>
