@@ -1,5 +1,4 @@
 import {
-  useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
@@ -17,6 +16,7 @@ import {
 import { listMembers, promoteMember, removeMember } from '../services/members';
 import type { Invite, Member, Panel } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 /** A mutation that stays pending until `resource` shows its result. */
 function useResourceMutation<Input, Output>(
@@ -29,7 +29,7 @@ function useResourceMutation<Input, Output>(
   ) => Promise<Output>
 ): UseMutationResult<Output, Error, Input> {
   const { api, queryClient } = useSessionScope();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: input => sendRequest(api, panelId, input),
     onSuccess: () =>
       refreshQueries(queryClient, {
@@ -84,7 +84,7 @@ export function useAcceptInvite(): UseMutationResult<
   { code: string }
 > {
   const { api, panelCache, queryClient } = useSessionScope();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: body => acceptInvite(api, body),
     onSuccess(panel) {
       panelCache.storePanel(panel);

@@ -1,7 +1,6 @@
 // The queries here are refetched when the app returns from system settings.
 
 import {
-  useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
@@ -11,6 +10,7 @@ import type { AlarmReadiness, NotificationPermission } from '../platform/types';
 import { sendTestAlarm } from '../services/account';
 import { AppError } from '../services/errors';
 import { useSessionScope, type SessionScope } from '../stores/sessionScope';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 export const TEST_ALARM_TIMEOUT_MS = 30_000;
 
@@ -80,7 +80,7 @@ export function useTestAlarm(): UseMutationResult<
 > {
   const scope = useSessionScope();
   const { refetch: refetchReadiness } = useAlarmReadiness();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: () => measureTestAlarm(scope),
     // The volume keys change a setting without a return to the foreground.
     onMutate: () => void refetchReadiness(),

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import {
   requestCode,
@@ -8,6 +8,7 @@ import {
 import { hasErrorCode } from '../services/errors';
 import type { SessionState } from '../stores/session';
 import { useSessionScope } from '../stores/sessionScope';
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 interface SessionStatus extends Pick<
   SessionState,
@@ -36,7 +37,9 @@ export function useRequestCode(): UseMutationResult<
   { email: string }
 > {
   const { api } = useSessionScope();
-  return useMutation({ mutationFn: body => requestCode(api, body) });
+  return useSingleFlightMutation({
+    mutationFn: body => requestCode(api, body),
+  });
 }
 
 export function useVerifyCode(): UseMutationResult<
@@ -45,7 +48,7 @@ export function useVerifyCode(): UseMutationResult<
   { challengeId: string; code: string }
 > {
   const { api, platform, sessionStore } = useSessionScope();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn(challenge) {
       const { token, user } = await verifyCode(api, {
         ...challenge,
@@ -58,7 +61,7 @@ export function useVerifyCode(): UseMutationResult<
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { api, sessionStore } = useSessionScope();
-  return useMutation({
+  return useSingleFlightMutation({
     async mutationFn() {
       await sessionStore.getState().signOut();
       // No retry: it would need the token, which must not stay on the phone.

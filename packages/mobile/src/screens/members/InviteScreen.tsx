@@ -60,14 +60,11 @@ function InviteForm(props: Props): ReactElement {
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
-  const submitForm = handleSubmit(values => {
-    if (!isPending) {
-      mutate(values, {
-        onError: error =>
-          setError('email', { message: getErrorMessage(error) }),
-      });
-    }
-  });
+  const submitForm = handleSubmit(values =>
+    mutate(values, {
+      onError: error => setError('email', { message: getErrorMessage(error) }),
+    })
+  );
   useAnnouncement(invite && 'Invite sent');
 
   if (invite) {

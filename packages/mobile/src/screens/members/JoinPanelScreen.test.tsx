@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPanel } from '../../../test/fixtures';
+import { advanceTime } from '../../../test/render';
 import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 import { ERROR_MESSAGES } from '../../services/errors';
 
@@ -25,6 +26,17 @@ describe('Join panel', () => {
     expect(api.getRequests(ACCEPT_ROUTE).map(({ body }) => body)).toEqual([
       { code: 'ABCDEFGH' },
     ]);
+  });
+
+  it('uses the code once on a double tap', async () => {
+    const { api } = await openJoinPanel();
+    await typeText('Invite code', 'ABCD-EFGH');
+    const button = screen.getByRole('button', { name: 'Join panel' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(api.getRequests(ACCEPT_ROUTE)).toHaveLength(1);
   });
 
   it('asks for the panel password after joining', async () => {

@@ -30,14 +30,12 @@ export function JoinPanelScreen({
     resolver: zodResolver(inviteCodeFormSchema),
     defaultValues: { code: '' },
   });
-  const submitForm = handleSubmit(values => {
-    if (!isPending) {
-      mutate(values, {
-        onSuccess: ({ id }) => void requestPassword(id, 'joined'),
-        onError: error => setError('code', { message: getErrorMessage(error) }),
-      });
-    }
-  });
+  const submitForm = handleSubmit(values =>
+    mutate(values, {
+      onSuccess: ({ id }) => void requestPassword(id, 'joined'),
+      onError: error => setError('code', { message: getErrorMessage(error) }),
+    })
+  );
 
   useScreenExit(joinedPanel, ({ id }) =>
     navigation.replace('PanelHome', { panelId: id })
