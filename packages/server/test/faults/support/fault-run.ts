@@ -60,12 +60,14 @@ export class FaultRun {
     const { simulator, gateway } = this.deployment;
     const { id: panelId, device } = this.panels[plannedReport.panelIndex]!;
     applyInput(device, plannedReport);
-    const heldTexts = simulator.network.takeHeldTexts();
-    const { text } = heldTexts.pop()!;
+    const { key, retainedReports } = device.getState().pairing!;
+    const { text } = retainedReports.at(-1)!;
     // The other texts answer a RESEND, or repeat an alarm.
-    simulator.network.deliverTexts(heldTexts);
+    simulator.network.deliverTexts(
+      simulator.network.takeHeldTexts().filter(held => held.text !== text)
+    );
 
-    const decoded = decodePanelMessage(text, device.getState().pairing!.key);
+    const decoded = decodePanelMessage(text, key);
     if (!decoded.ok || decoded.message.kind !== 'report')
       throw new Error(`Expected a report, received: ${text}`);
     await Promise.all(
