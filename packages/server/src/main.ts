@@ -10,6 +10,12 @@ import { KannelRelay } from './relay/kannel/kannel.relay.js';
 import { exitWithFailure, throwDatabaseFailure } from './startup-failure.js';
 import { SweepService } from './sweep/sweep.service.js';
 
+/**
+ * Every phone reconnects at once after a restart. With Node's default of 511,
+ * the kernel drops connections, the gateway's among them.
+ */
+const LISTEN_BACKLOG = 4096;
+
 async function startServer(): Promise<void> {
   const config = parseEnvironment(
     configSchema.extend(kannelConfigSchema.shape),
@@ -33,7 +39,7 @@ async function startServer(): Promise<void> {
   application.enableShutdownHooks(['SIGINT', 'SIGTERM'], {
     useProcessExit: true,
   });
-  await application.listen(config.PORT, config.HOST);
+  await application.listen(config.PORT, config.HOST, LISTEN_BACKLOG);
   application.get(SweepService).start();
 
   const url = await application.getUrl();
