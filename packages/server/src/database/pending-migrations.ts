@@ -16,6 +16,8 @@ export async function hasPendingMigrations(
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
   });
+  // A dropped connection also rejects the query, which reports it.
+  client.on('error', () => undefined);
   await client.connect();
   try {
     const { rows } = await client.query(

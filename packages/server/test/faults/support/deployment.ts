@@ -93,7 +93,10 @@ export class Deployment {
   /** Sends SIGKILL, and starts a new process on the same port. */
   async restartInstance(instance: Instance): Promise<void> {
     await instance.process.stop('SIGKILL');
-    instance.process = await this.startProcess(instance.process.environment);
+    // A database fault during start-up ends the process, and systemd then starts another.
+    instance.process = await waitUntil(() =>
+      this.startProcess(instance.process.environment)
+    );
   }
 
   /** Signs in a phone that uses `instance` only, and connects its socket. */
