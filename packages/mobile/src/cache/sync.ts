@@ -2,10 +2,10 @@
 
 import { QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { subscribeToForeground } from '../platform/foreground';
 import type { Unsubscribe } from '../platform/types';
 import { getAccount } from '../services/account';
 import { selectIsLive, setServerTime } from '../stores/connection';
-import { subscribeToForeground } from '../stores/foreground';
 import type { SessionScope } from '../stores/sessionScope';
 import {
   getLatestEventsOptions,

@@ -3,11 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import type { Action } from './Button';
 import { InlineAction } from './InlineAction';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;

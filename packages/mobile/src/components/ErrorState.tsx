@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing, useTheme } from '../theme';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message?: string | null;

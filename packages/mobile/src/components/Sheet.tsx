@@ -14,11 +14,11 @@ import {
 } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing, useTheme, type Tone } from '../theme';
 import { IconCircle } from './IconCircle';
 import { RegisterSheetContext } from './SheetHost';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 const FADE_IN = FadeIn.duration(200);
 const FADE_OUT = FadeOut.duration(150);

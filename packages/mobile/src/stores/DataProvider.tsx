@@ -4,10 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createPersister, persistCache } from '../cache/persistence';
 import { startSync } from '../cache/sync';
+import { subscribeToForeground } from '../platform/foreground';
 import { usePlatform } from '../platform/PlatformContext';
 import { createSessionStore, type SessionStore } from './session';
 import { createSessionScope, SessionScopeContext } from './sessionScope';
-import { subscribeToForeground } from './foreground';
 
 interface DataProviderProps {
   apiUrl: string;

@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactElement } from 'react';
 import {
+  ConnectionNotice,
   LargeTitle,
   ListGroup,
   ListRow,
@@ -14,7 +15,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAlarmChecks } from '../../hooks/useAlarmChecks';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppearance } from '../../theme';
-import { ConnectionNotice } from '../panels/ConnectionNotice';
 import { AccountActions } from './AccountActions';
 import { describeVerdict } from './alarmCheck/describeVerdict';
 import { HelpNote } from './HelpNote';

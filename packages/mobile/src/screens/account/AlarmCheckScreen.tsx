@@ -1,10 +1,16 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { Card, ListGroup, Note, Screen, SectionHeader } from '../../components';
+import {
+  Card,
+  ListGroup,
+  Note,
+  QueryPlaceholder,
+  Screen,
+  SectionHeader,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useAlarmChecks } from '../../hooks/useAlarmChecks';
 import { usePlatform } from '../../platform/PlatformContext';
-import { QueryPlaceholder } from '../shared/QueryPlaceholder';
 import { AlarmCallSetup } from './alarmCheck/AlarmCallSetup';
 import { CheckRow } from './alarmCheck/CheckRow';
 import { VerdictCard } from './alarmCheck/VerdictCard';

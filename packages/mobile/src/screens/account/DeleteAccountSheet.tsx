@@ -5,18 +5,18 @@ import {
   FieldError,
   ListSkeleton,
   Note,
+  RetryBanner,
   Sheet,
   Text,
 } from '../../components';
 import { SITE_TYPES } from '../../formatting/states';
 import { formatCount } from '../../formatting/text';
 import { useDeleteAccount } from '../../hooks/useAccount';
-import { useSolelyOwnedPanels } from '../../hooks/useOwnership';
 import { usePanels } from '../../hooks/usePanels';
+import { useSolelyOwnedPanels } from '../../hooks/useSolelyOwnedPanels';
 import { getErrorMessage } from '../../services/errors';
 import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
-import { RetryBanner } from '../shared/RetryBanner';
 
 function formatLoss({ memberCount }: Panel): string {
   const otherCount = memberCount - 1;

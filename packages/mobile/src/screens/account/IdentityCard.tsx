@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, ListSkeleton, Text } from '../../components';
+import {
+  Avatar,
+  Card,
+  ListSkeleton,
+  RetryBanner,
+  Text,
+} from '../../components';
 import type { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
-import { Avatar } from '../shared/Avatar';
-import { RetryBanner } from '../shared/RetryBanner';
 
 interface Props {
   account: ReturnType<typeof useAccount>;

@@ -2,21 +2,21 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import {
   ConfirmSheet,
+  ConnectionNotice,
   Footnote,
   IconCircle,
   ListGroup,
   ListRow,
+  QueryPlaceholder,
   Screen,
   SectionHeader,
 } from '../../components';
 import { formatDate, formatRelativeTime } from '../../formatting/time';
 import { useRevokeSession, useSessions } from '../../hooks/useAccount';
 import { useServerTime } from '../../hooks/useConnection';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { getErrorMessage } from '../../services/errors';
 import type { Session } from '../../services/types';
-import { ConnectionNotice } from '../panels/ConnectionNotice';
-import { QueryPlaceholder } from '../shared/QueryPlaceholder';
-import { usePullToRefresh } from '../shared/usePullToRefresh';
 
 const LAST_USE_INTERVAL_MS = 60_000;
 

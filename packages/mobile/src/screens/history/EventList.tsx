@@ -7,14 +7,13 @@ import {
   type ReactElement,
 } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { useScreenContentStyle } from '../../components';
+import { QueryPlaceholder, useScreenContentStyle } from '../../components';
 import { isSameDay } from '../../formatting/time';
 import { useEventHistory } from '../../hooks/useEventHistory';
 import { usePanels } from '../../hooks/usePanels';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { EventFilter, PanelEvent } from '../../services/types';
 import { useTheme } from '../../theme';
-import { QueryPlaceholder } from '../shared/QueryPlaceholder';
-import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { EmptyHistory } from './EmptyHistory';
 import { EventDetailSheet } from './EventDetailSheet';
 import { HistoryFooter } from './HistoryFooter';

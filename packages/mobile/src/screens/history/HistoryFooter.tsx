@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '../../components';
+import { Button, RetryBanner, Text } from '../../components';
 import type { EventHistory } from '../../hooks/useEventHistory';
-import { RetryBanner } from '../shared/RetryBanner';
 
 interface Props {
   history: EventHistory;

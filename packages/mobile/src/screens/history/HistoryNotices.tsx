@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Footnote } from '../../components';
+import { ConnectionNotice, Footnote, RetryBanner } from '../../components';
 import { differsFromPhoneTime } from '../../formatting/time';
 import { useConnection } from '../../hooks/useConnection';
 import type { EventHistory } from '../../hooks/useEventHistory';
 import { usePanels } from '../../hooks/usePanels';
 import { spacing } from '../../theme';
-import { ConnectionNotice } from '../panels/ConnectionNotice';
-import { RetryBanner } from '../shared/RetryBanner';
 
 interface Props {
   query: EventHistory['query'];

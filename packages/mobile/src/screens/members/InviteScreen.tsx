@@ -12,18 +12,18 @@ import {
   IconCircle,
   InlineAction,
   Note,
+  OwnerGate,
   Screen,
   Text,
   TextField,
-  useAnnouncement,
 } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCreateInvite } from '../../hooks/useMembers';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/errors';
 import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
 import { emailFormSchema } from '../../validation/schemas';
-import { OwnerGate } from '../panels/OwnerGate';
 import { InviteCode } from './InviteCode';
 
 interface Props {

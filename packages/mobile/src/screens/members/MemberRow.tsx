@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components';
+import { Avatar, ListRow } from '../../components';
 import type { Member, Role } from '../../services/types';
-import { Avatar } from '../shared/Avatar';
 
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',

@@ -3,23 +3,23 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  ConnectionNotice,
   Footnote,
   IconCircle,
   ListGroup,
   ListRow,
+  OwnerGate,
+  QueryPlaceholder,
   Screen,
   SectionHeader,
 } from '../../components';
 import { formatCount } from '../../formatting/text';
 import { useAccount } from '../../hooks/useAccount';
 import { useInvites, useMembers } from '../../hooks/useMembers';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Member, Panel } from '../../services/types';
 import { spacing } from '../../theme';
-import { ConnectionNotice } from '../panels/ConnectionNotice';
-import { OwnerGate } from '../panels/OwnerGate';
-import { QueryPlaceholder } from '../shared/QueryPlaceholder';
-import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { LeavePanelSheet } from './LeavePanelSheet';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';

@@ -6,6 +6,7 @@ import {
   IconCircle,
   ListGroup,
   ListRow,
+  RetryBanner,
   SectionHeader,
   Sheet,
 } from '../../components';
@@ -14,7 +15,6 @@ import { formatDay } from '../../formatting/time';
 import { useRevokeInvite, type useInvites } from '../../hooks/useMembers';
 import { getErrorMessage } from '../../services/errors';
 import type { Invite } from '../../services/types';
-import { RetryBanner } from '../shared/RetryBanner';
 import { InviteCode } from './InviteCode';
 
 interface SheetProps {

@@ -2,6 +2,7 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useLayoutEffect, type ReactElement } from 'react';
 import {
   Button,
+  ConnectionNotice,
   EmptyState,
   ErrorState,
   KeypadHelpNote,
@@ -12,7 +13,6 @@ import {
 import { usePanel, useRefreshPanels } from '../../hooks/usePanels';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/errors';
-import { ConnectionNotice } from './ConnectionNotice';
 import { AccessLinks } from './home/AccessLinks';
 import { PanelGuidance } from './home/PanelGuidance';
 import { PanelHero } from './home/PanelHero';

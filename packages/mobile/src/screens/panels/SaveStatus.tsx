@@ -3,11 +3,8 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  useAnnouncement,
-  useScreenContentStyle,
-} from '../../components';
+import { Banner, useScreenContentStyle } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PanelSave } from '../../hooks/usePanelSave';
 import { getErrorMessage } from '../../services/errors';
 import { spacing } from '../../theme';

@@ -1,14 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Button,
-  GradientBackground,
-  Text,
-  useAnnouncement,
-} from '../../../components';
+import { Banner, Button, GradientBackground, Text } from '../../../components';
 import type { AlarmReport } from '../../../hooks/useAlarmChecks';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTestAlarm } from '../../../hooks/useNotifications';
 import { getErrorMessage, hasErrorCode } from '../../../services/errors';
 import { gradients, onGradient, radius, spacing } from '../../../theme';

@@ -3,7 +3,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text, useAnnouncement } from '../../../components';
+import { Text } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { onGradient, radius, spacing } from '../../../theme';
 
 // Larger text stacks the facts.

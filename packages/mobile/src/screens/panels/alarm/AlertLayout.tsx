@@ -3,13 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import {
-  GradientBackground,
-  Text,
-  Touchable,
-  useAnnouncement,
-} from '../../../components';
+import { GradientBackground, Text, Touchable } from '../../../components';
 import type { Presentation } from '../../../formatting/states';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { gradients, onGradient, spacing } from '../../../theme';
 import { AlertBeacon } from './AlertBeacon';
 

@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button } from '../../../components';
+import { Banner, Button, ConnectionNotice } from '../../../components';
 import {
   EVENT_SOURCES,
   EVENT_TYPES,
@@ -18,7 +18,6 @@ import { getErrorMessage } from '../../../services/errors';
 import type { Notification, PanelEvent } from '../../../services/types';
 import { useProgressMessage } from '../arming/useProgressMessage';
 import { TextFallbackSheet } from '../arming/TextFallbackSheet';
-import { ConnectionNotice } from '../ConnectionNotice';
 import { AlertFacts, AlertMessage, AlertOutcome } from './AlertDetails';
 import { AlertLayout } from './AlertLayout';
 import { useAlarmOutcome } from './useAlarmOutcome';

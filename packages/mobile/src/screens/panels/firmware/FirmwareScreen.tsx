@@ -7,9 +7,11 @@ import {
   Banner,
   Button,
   Card,
+  ConnectionNotice,
   IconCircle,
   ListGroup,
   ListRow,
+  OwnerGate,
   Screen,
   Text,
 } from '../../../components';
@@ -23,8 +25,6 @@ import {
   findUpgradeObstacle,
   isUpgradeRunning,
 } from '../../../validation/firmware';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { OwnerGate } from '../OwnerGate';
 import { UpgradeProgress } from './UpgradeProgress';
 
 function getSummary(panel: Panel): Presentation & { message: string } {

@@ -7,8 +7,8 @@ import {
   ListRow,
   SectionHeader,
   Spinner,
-  useAnnouncement,
 } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { FirmwareStatus } from '../../../services/types';
 import { useTheme } from '../../../theme';
 

@@ -1,7 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
-import { ListGroup, ListRow, useAnnouncement } from '../../../components';
+import { ListGroup, ListRow } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useRequestPassword } from '../../../hooks/usePasswords';
 import type { Panel } from '../../../services/types';
 import { LeavePanelSheet } from '../../members/LeavePanelSheet';

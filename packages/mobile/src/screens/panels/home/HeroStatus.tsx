@@ -4,10 +4,10 @@ import { ProgressRing, Text } from '../../../components';
 import { PANEL_STATES } from '../../../formatting/states';
 import { formatTimestamp } from '../../../formatting/time';
 import { useServerClock } from '../../../hooks/useConnection';
+import { useSecondsLeft } from '../../../hooks/useSecondsLeft';
 import type { Panel } from '../../../services/types';
 import { onGradient, spacing } from '../../../theme';
 import { WAITING_MESSAGE } from '../arming/useProgressMessage';
-import { useSecondsLeft } from '../useSecondsLeft';
 
 function getCaption(panel: Panel, now: number): string {
   const lastSeen = formatTimestamp(panel.lastSeenAt, now);

@@ -7,13 +7,9 @@ import Animated, {
   FadeIn,
   LayoutAnimationConfig,
 } from 'react-native-reanimated';
-import {
-  Banner,
-  Button,
-  GradientBackground,
-  useAnnouncement,
-} from '../../../components';
+import { Banner, Button, GradientBackground } from '../../../components';
 import { PANEL_STATES } from '../../../formatting/states';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useArming } from '../../../hooks/useArming';
 import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';

@@ -6,6 +6,7 @@ import {
   ListGroup,
   ListRow,
   ListSkeleton,
+  RetryBanner,
   SectionHeader,
 } from '../../../components';
 import { DAY_LABEL_INTERVAL_MS } from '../../../formatting/time';
@@ -13,7 +14,6 @@ import { useServerTime } from '../../../hooks/useConnection';
 import { useRecentEvents } from '../../../hooks/useEvents';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Panel } from '../../../services/types';
-import { RetryBanner } from '../../shared/RetryBanner';
 
 interface Props {
   panel: Panel;

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LargeTitle } from '../../../components';
+import { ConnectionNotice, LargeTitle } from '../../../components';
 import { formatCount } from '../../../formatting/text';
 import { needsAttention } from '../../../hooks/usePanels';
 import type { Panel } from '../../../services/types';
 import { spacing } from '../../../theme';
-import { ConnectionNotice } from '../ConnectionNotice';
 import { AddMenu } from './AddMenu';
 import { PermissionBanner } from './PermissionBanner';
 

@@ -7,6 +7,7 @@ import {
   DiscardGuard,
   ListGroup,
   ListRow,
+  OwnerGate,
   Screen,
   TextField,
 } from '../../../components';
@@ -16,7 +17,6 @@ import { useScreenExit } from '../../../navigation/useScreenExit';
 import type { ContactNumber } from '../../../services/types';
 import { sortNumbers } from '../../../validation/numbers';
 import { createNumberFormSchema } from '../../../validation/schemas';
-import { OwnerGate } from '../OwnerGate';
 import { CONTACT_KINDS } from './contactKinds';
 
 type Props = RootScreenProps<'NumberEditor'>;

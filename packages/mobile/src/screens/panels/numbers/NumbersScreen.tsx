@@ -1,16 +1,20 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactElement } from 'react';
-import { Banner, DiscardGuard, Screen } from '../../../components';
+import {
+  Banner,
+  ConnectionNotice,
+  DiscardGuard,
+  OwnerGate,
+  Screen,
+} from '../../../components';
 import { useNumbers, useSaveNumbers } from '../../../hooks/useConfiguration';
 import { usePanelSave } from '../../../hooks/usePanelSave';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useHeaderButton } from '../../../navigation/useHeaderButton';
 import type { ContactKind, ContactNumber } from '../../../services/types';
 import { sortNumbers } from '../../../validation/numbers';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { OwnerGate } from '../OwnerGate';
 import { SaveStatus } from '../SaveStatus';
 import { StoredListGate } from '../StoredListGate';
-import { useHeaderButton } from '../useHeaderButton';
 import { NumberList } from './NumberList';
 
 type Props = RootScreenProps<'Numbers'>;

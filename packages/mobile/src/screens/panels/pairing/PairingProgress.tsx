@@ -9,13 +9,13 @@ import {
   ProgressRing,
   Spinner,
   Text,
-  useAnnouncement,
 } from '../../../components';
 import { formatPhoneNumber } from '../../../formatting/text';
 import { formatCountdown } from '../../../formatting/time';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSecondsLeft } from '../../../hooks/useSecondsLeft';
 import type { Command } from '../../../services/types';
 import { spacing, useTheme } from '../../../theme';
-import { useSecondsLeft } from '../useSecondsLeft';
 
 const TITLE = 'Waiting for panel…';
 const TIMEOUT_SEC = 120;

@@ -5,10 +5,12 @@ import { useState, type ReactElement } from 'react';
 import {
   Banner,
   Button,
+  ConnectionNotice,
   DiscardGuard,
   EmptyState,
   Footnote,
   ListGroup,
+  OwnerGate,
   Screen,
 } from '../../../components';
 import { formatTimezone } from '../../../formatting/timezones';
@@ -18,17 +20,15 @@ import {
 } from '../../../hooks/useConfiguration';
 import { usePanelSave } from '../../../hooks/usePanelSave';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useHeaderButton } from '../../../navigation/useHeaderButton';
 import type { Panel, ScheduleEntry } from '../../../services/types';
 import { LIMITS } from '../../../validation/limits';
 import {
   findScheduleConflict,
   normalizeSchedule,
 } from '../../../validation/schedules';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { OwnerGate } from '../OwnerGate';
 import { SaveStatus } from '../SaveStatus';
 import { StoredListGate } from '../StoredListGate';
-import { useHeaderButton } from '../useHeaderButton';
 import { ScheduleEditor } from './ScheduleEditor';
 import { ScheduleRow } from './ScheduleRow';
 

@@ -7,6 +7,7 @@ import {
   Button,
   DiscardGuard,
   EmptyState,
+  OwnerGate,
   Screen,
   TextField,
 } from '../../../components';
@@ -16,7 +17,6 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { reconnectFormSchema } from '../../../validation/schemas';
-import { OwnerGate } from '../OwnerGate';
 import { PairingProgress } from '../pairing/PairingProgress';
 
 type Props = RootScreenProps<'Reconnect'>;

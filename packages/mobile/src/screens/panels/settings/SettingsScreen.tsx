@@ -5,10 +5,12 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
+  ConnectionNotice,
   DiscardGuard,
   FieldLabel,
   ListGroup,
   ListRow,
+  OwnerGate,
   Screen,
   SectionHeader,
   SegmentedControl,
@@ -19,12 +21,10 @@ import { SITE_TYPE_OPTIONS } from '../../../formatting/states';
 import { formatCount, formatPhoneNumber } from '../../../formatting/text';
 import { formatTimezone } from '../../../formatting/timezones';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useHeaderButton } from '../../../navigation/useHeaderButton';
 import type { Panel } from '../../../services/types';
 import { spacing } from '../../../theme';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { OwnerGate } from '../OwnerGate';
 import { SaveStatus } from '../SaveStatus';
-import { useHeaderButton } from '../useHeaderButton';
 import { DelayFields } from './DelayFields';
 import { DeletePanelRow } from './DeletePanelRow';
 import { useSettingsForm } from './useSettingsForm';

@@ -5,24 +5,24 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import {
   Button,
+  ConnectionNotice,
   DiscardGuard,
   EmptyState,
   Footnote,
   ListGroup,
   ListRow,
+  OwnerGate,
   Screen,
 } from '../../../components';
 import { useSaveZones } from '../../../hooks/usePanels';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useHeaderButton } from '../../../navigation/useHeaderButton';
 import { useScreenExit } from '../../../navigation/useScreenExit';
 import { toAppError } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { LIMITS } from '../../../validation/limits';
 import { zonesFormSchema } from '../../../validation/schemas';
-import { ConnectionNotice } from '../ConnectionNotice';
-import { OwnerGate } from '../OwnerGate';
 import { SaveStatus } from '../SaveStatus';
-import { useHeaderButton } from '../useHeaderButton';
 import { ZoneFields } from './ZoneFields';
 
 type Props = RootScreenProps<'Zones'>;

@@ -1,8 +1,9 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconCircle, Text } from '../../components';
-import { radius, useTheme } from '../../theme';
+import { radius, useTheme } from '../theme';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface Props {
   name: string;

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components';
-import { getErrorMessage } from '../../services/errors';
+import { getErrorMessage } from '../services/errors';
+import { Banner } from './Banner';
 
 interface Props {
   title: string;

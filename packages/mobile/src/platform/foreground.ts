@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Unsubscribe } from '../platform/types';
+import type { Unsubscribe } from './types';
 
 /** Calls `listener` each time the app returns to the foreground. */
 export function subscribeToForeground(listener: () => void): Unsubscribe {

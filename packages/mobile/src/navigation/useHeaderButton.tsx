@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, type ComponentProps } from 'react';
-import { HeaderButton } from '../../components';
+import { HeaderButton } from '../components';
 
 /** Shows a button at the right of the header while the caller is mounted. */
 export function useHeaderButton({

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, ListSkeleton, Screen } from '../../components';
-import { usePanel } from '../../hooks/usePanels';
-import type { RootNavigation } from '../../navigation/types';
-import { useScreenExit } from '../../navigation/useScreenExit';
-import { ERROR_MESSAGES, getErrorMessage } from '../../services/errors';
-import type { Panel } from '../../services/types';
+import { usePanel } from '../hooks/usePanels';
+import type { RootNavigation } from '../navigation/types';
+import { useScreenExit } from '../navigation/useScreenExit';
+import { ERROR_MESSAGES, getErrorMessage } from '../services/errors';
+import type { Panel } from '../services/types';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { ListSkeleton } from './Skeleton';
 
 interface Props {
   panelId: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ErrorState, ListSkeleton } from '../../components';
-import { getErrorMessage } from '../../services/errors';
+import { getErrorMessage } from '../services/errors';
+import { ErrorState } from './ErrorState';
+import { ListSkeleton } from './Skeleton';
 
 interface Props {
   query: { error: Error | null; refetch: () => unknown };

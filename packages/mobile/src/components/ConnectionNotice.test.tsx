@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent, buildPanel } from '../../../test/fixtures';
-import { advanceTime, type TestApp } from '../../../test/render';
-import { pressControl, renderApp } from '../../../test/renderApp';
-import { POLL_INTERVAL_MS } from '../../cache/sync';
+import { buildEvent, buildPanel } from '../../test/fixtures';
+import { advanceTime, type TestApp } from '../../test/render';
+import { pressControl, renderApp } from '../../test/renderApp';
+import { POLL_INTERVAL_MS } from '../cache/sync';
 import { UPDATING_NOTICE_DELAY_MS } from './ConnectionNotice';
 
 const HOUR_MS = 3_600_000;

@@ -1,8 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Banner, OfflineNotice } from '../../components';
-import { formatTimestamp } from '../../formatting/time';
-import { useConnection } from '../../hooks/useConnection';
+import { formatTimestamp } from '../formatting/time';
+import { useConnection } from '../hooks/useConnection';
+import { Banner } from './Banner';
+import { OfflineNotice } from './OfflineNotice';
 
 /** A refetch that ends sooner shows no notice, so the layout does not jump. */
 export const UPDATING_NOTICE_DELAY_MS = 1_000;
