@@ -13,12 +13,12 @@ import { ApiError } from '../common/api-error.js';
 import { MAX_NAME_LENGTH } from '../common/fields.js';
 import { computeHash } from '../common/hash.js';
 import { CONFIG, type Config } from '../config/config.js';
-import { Database, getOnlyRow, type Queries } from '../database/database.js';
+import { Database, getOnlyRow } from '../database/database.js';
 import { signInChallenges, users } from '../database/schema/index.js';
 import { Logger } from '../logging/logger.js';
 import { Mailer } from '../mail/mailer.js';
 import { composeSignInMail } from '../mail/templates.js';
-import { RateLimiter } from '../rate-limits/rate-limiter.js';
+import { RateLimiter, type RateLimit } from '../rate-limits/rate-limiter.js';
 import type { Challenge, SignIn, VerifyRequest } from './auth.dto.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -27,6 +27,29 @@ const MAX_ATTEMPT_COUNT = 5;
 const RATE_WINDOW_SEC = 15 * SECONDS_PER_MINUTE;
 /** An email's daily limit, as a multiple of its limit per window. */
 const DAILY_LIMIT_FACTOR = 6;
+
+function getEmailLimits({ SIGN_IN_CODES_PER_EMAIL }: Config): RateLimit[] {
+  return [
+    {
+      name: 'sign-in codes per email',
+      maxCount: SIGN_IN_CODES_PER_EMAIL,
+      windowSec: RATE_WINDOW_SEC,
+    },
+    {
+      name: 'daily sign-in codes per email',
+      maxCount: DAILY_LIMIT_FACTOR * SIGN_IN_CODES_PER_EMAIL,
+      windowSec: SECONDS_PER_DAY,
+    },
+  ];
+}
+
+function getIpLimit({ SIGN_IN_CODES_PER_IP }: Config): RateLimit {
+  return {
+    name: 'sign-in codes per IP address',
+    maxCount: SIGN_IN_CODES_PER_IP,
+    windowSec: RATE_WINDOW_SEC,
+  };
+}
 
 function hashCode(challengeId: string, code: string): string {
   return computeHash(`${challengeId}:${code}`);
@@ -55,8 +78,12 @@ export class SignInService {
   async sendCode(email: string, ipAddress: string): Promise<Challenge> {
     const challengeId = randomUUID();
     const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const emailLimits = getEmailLimits(this.config);
+    const ipLimit = getIpLimit(this.config);
     await this.database.runTransaction(async ({ queries }) => {
-      await this.countCodeRequest(queries, email, ipAddress);
+      for (const limit of emailLimits)
+        await this.rateLimiter.countHit(queries, limit, email);
+      await this.rateLimiter.countHit(queries, ipLimit, ipAddress);
       await queries.insert(signInChallenges).values({
         id: challengeId,
         email,
@@ -74,7 +101,13 @@ export class SignInService {
       );
     } catch (error) {
       this.logger.error({ error }, 'Sign-in mail was not sent');
-      throw new ApiError('mailUnavailable', 'The SMTP server took no mail');
+      // An SMTP outage must not lock `email` out. The IP limit still bounds the attempts.
+      for (const limit of emailLimits)
+        await this.rateLimiter.undoHit(this.database.queries, limit, email);
+      throw new ApiError(
+        'mailUnavailable',
+        'The SMTP server did not accept the mail'
+      );
     }
     return { challengeId };
   }
@@ -130,31 +163,5 @@ export class SignInService {
         )
       );
     if (!rowCount) throw createInvalidCodeError();
-  }
-
-  private async countCodeRequest(
-    queries: Queries,
-    email: string,
-    ipAddress: string
-  ): Promise<void> {
-    const { SIGN_IN_CODES_PER_EMAIL, SIGN_IN_CODES_PER_IP } = this.config;
-    const emailLimit = {
-      name: 'sign-in codes per email',
-      maxCount: SIGN_IN_CODES_PER_EMAIL,
-      windowSec: RATE_WINDOW_SEC,
-    };
-    const dailyEmailLimit = {
-      name: 'daily sign-in codes per email',
-      maxCount: DAILY_LIMIT_FACTOR * SIGN_IN_CODES_PER_EMAIL,
-      windowSec: SECONDS_PER_DAY,
-    };
-    const ipLimit = {
-      name: 'sign-in codes per IP address',
-      maxCount: SIGN_IN_CODES_PER_IP,
-      windowSec: RATE_WINDOW_SEC,
-    };
-    await this.rateLimiter.countHit(queries, emailLimit, email);
-    await this.rateLimiter.countHit(queries, dailyEmailLimit, email);
-    await this.rateLimiter.countHit(queries, ipLimit, ipAddress);
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { addSeconds, Clock } from '../clock/clock.js';
 import { ApiError } from '../common/api-error.js';
 import { computeHash } from '../common/hash.js';
@@ -11,6 +11,10 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSec: number;
+}
+
+function computeKeyHash(limit: RateLimit, subject: string): string {
+  return computeHash(`${limit.name}:${subject}`);
 }
 
 /** Counts in PostgreSQL, so that a limit holds across instances. */
@@ -31,7 +35,7 @@ export class RateLimiter {
       await queries
         .insert(rateLimits)
         .values({
-          keyHash: computeHash(`${limit.name}:${subject}`),
+          keyHash: computeKeyHash(limit, subject),
           hitCount: 1,
           expiresAt,
         })
@@ -50,5 +54,22 @@ export class RateLimiter {
         `More than ${limit.maxCount} ${limit.name} in ${limit.windowSec} s; retry after ${counter.expiresAt.toISOString()}`
       );
     }
+  }
+
+  /** Undoes a committed countHit(), for an action that then failed. */
+  async undoHit(
+    queries: Queries,
+    limit: RateLimit,
+    subject: string
+  ): Promise<void> {
+    await queries
+      .update(rateLimits)
+      .set({ hitCount: sql`${rateLimits.hitCount} - 1` })
+      .where(
+        and(
+          eq(rateLimits.keyHash, computeKeyHash(limit, subject)),
+          gt(rateLimits.hitCount, 0)
+        )
+      );
   }
 }

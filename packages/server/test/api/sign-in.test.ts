@@ -224,6 +224,37 @@ describe('the limit of codes', () => {
     expect(outcomes).toEqual([...Array(6).fill('200'), '429 rateLimited']);
   });
 
+  it('counts no code that an SMTP outage kept from being sent', async ({
+    environment,
+    anonymous,
+  }) => {
+    await environment.restartServer({ SIGN_IN_CODES_PER_EMAIL: '1' });
+    const sendRequest = () =>
+      anonymous.request('POST /auth/code', { email: EMAIL });
+    environment.inbox.isAvailable = false;
+    await repeatRequest(7, sendRequest);
+    environment.inbox.isAvailable = true;
+
+    expect(await repeatRequest(2, sendRequest)).toEqual([
+      '200',
+      '429 rateLimited',
+    ]);
+  });
+
+  it('applies per IP address during an SMTP outage too', async ({
+    environment,
+    anonymous,
+  }) => {
+    await environment.restartServer({ SIGN_IN_CODES_PER_IP: '1' });
+    environment.inbox.isAvailable = false;
+
+    const outcomes = await repeatRequest(2, () =>
+      anonymous.request('POST /auth/code', { email: EMAIL })
+    );
+
+    expect(outcomes).toEqual(['503 mailUnavailable', '429 rateLimited']);
+  });
+
   it('applies per IP address to different emails', async ({
     environment,
     anonymous,
