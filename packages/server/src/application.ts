@@ -51,6 +51,17 @@ function addHooks(server: FastifyInstance, clock: Clock, logger: Logger): void {
   });
 }
 
+/** Many HTTP clients send the JSON content type on every request, also without a body. */
+function acceptEmptyJsonBody(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done)
+  );
+}
+
 export async function createApplication({
   logDestination,
   ...dependencies
@@ -75,6 +86,7 @@ export async function createApplication({
     },
   });
   addHooks(adapter.getInstance(), clock, logger);
+  acceptEmptyJsonBody(adapter.getInstance());
 
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.register({ ...dependencies, logger }),

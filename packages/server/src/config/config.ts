@@ -25,11 +25,16 @@ export const configSchema = z.object({
     error: 'must be a postgres:// URL',
   }),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: 'must be an smtp:// or smtps:// URL',
-  }),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'must be an smtp:// or smtps:// URL',
+    })
+    .refine(
+      url => !/%(?![\da-f]{2})/i.test(url),
+      'must have each % in its credentials encoded as %25'
+    ),
   MAIL_FROM: z
     .string({ error: 'is required' })
     .regex(/\S@\S/, 'must contain an email address'),
@@ -45,7 +50,9 @@ export const configSchema = z.object({
       error: 'must list IP addresses or CIDR ranges',
     })
   ),
-  CORS_ORIGINS: createListSchema(z.url({ protocol: /^https?$/ })),
+  CORS_ORIGINS: createListSchema(
+    z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin)
+  ),
   ALLOWED_COUNTRY_CODES: createListSchema(
     z
       .string()

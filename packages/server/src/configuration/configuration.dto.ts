@@ -59,6 +59,8 @@ const scheduleShape = {
     .describe('ISO weekdays, 1 for Monday'),
   time: z
     .string()
+    .trim()
+    .overwrite(time => time.replace(/^\d:/, '0$&'))
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time as HH:mm')
     .describe("HH:mm in the panel's timezone"),
   action: z.enum(scheduleAction.enumValues),

@@ -269,3 +269,12 @@ it('accepts a commandText in lower case with extra spaces', async ({
 
   expect(command).toMatchObject({ status: 'acked' });
 });
+
+it.for([null, {}])(
+  'accepts an arm command with the payload %j',
+  async (payload, { owner, panel }) => {
+    const command = await owner.sendCommand(panel, 'arm', { payload });
+
+    expect(command).toMatchObject({ status: 'acked', payload: null });
+  }
+);

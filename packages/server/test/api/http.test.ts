@@ -67,9 +67,25 @@ it.for(['text/plain', 'application/x-www-form-urlencoded'])(
 );
 
 it.for([
+  ['POST /auth/sign-out', '204'],
+  ['DELETE /account', '204'],
+  ['PATCH /account', '400 validationFailed body'],
+])(
+  'answers %s with %s when a JSON body is empty',
+  async ([route, expected], { owner }) => {
+    const response = await owner.request(route, undefined, {
+      'Content-Type': 'application/json',
+    });
+
+    expect(getOutcome(response)).toBe(expected);
+  }
+);
+
+it.for([
   ['', undefined],
   ['https://other.example', undefined],
   ['https://app.example', 'https://app.example'],
+  ['https://App.example/', 'https://app.example'],
 ])(
   'with CORS_ORIGINS="%s" allows the origin %s',
   async ([CORS_ORIGINS, expected], { environment, anonymous }) => {

@@ -29,6 +29,17 @@ it('sorts the days and drops a repeated one', async ({ owner, panel }) => {
   expect(await listSchedules(owner, panel)).toMatchObject([ENTRY]);
 });
 
+it.for(['7:30', ' 07:30 '])(
+  'stores the time %j as 07:30',
+  async (time, { owner, panel }) => {
+    await owner.saveList(panel, 'schedules', [{ ...ENTRY, time }]);
+
+    expect(await listSchedules(owner, panel)).toMatchObject([
+      { time: '07:30' },
+    ]);
+  }
+);
+
 it.for([
   ['is disabled', { enabled: false }],
   ['is on other days', { days: [2] }],

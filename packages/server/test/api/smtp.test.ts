@@ -23,3 +23,13 @@ it.for(['', '?requireTLS=false&ignoreTLS=true'])(
     expect(environment.inbox.getEmails()).toEqual([]);
   }
 );
+
+it('names SMTP_URL when its password has an unencoded %', async ({
+  environment,
+}) => {
+  const SMTP_URL = 'smtp://user:100%@127.0.0.1:25';
+
+  await expect(environment.startServer({ SMTP_URL })).rejects.toThrow(
+    'SMTP_URL: must have each % in its credentials encoded as %25'
+  );
+});
