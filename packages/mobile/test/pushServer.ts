@@ -30,6 +30,7 @@ export type PushServer = Awaited<ReturnType<typeof startPushServer>>;
 export function createMockPresenter() {
   return {
     display: jest.fn().mockResolvedValue(true),
+    getLoopingAlarms: jest.fn().mockResolvedValue([]),
     dismiss: jest.fn().mockResolvedValue(undefined),
     dismissAll: jest.fn().mockResolvedValue(undefined),
     setPressHandler: jest.fn(),

@@ -17,6 +17,8 @@ export const bannerPresenter: NotificationPresenter = {
     // As on Android, a muted alarm is posted but does not count as displayed.
     return Promise.resolve(!(isAlarm && isAlarmVolumeMuted));
   },
+  // A banner is silent and does not outlive the page.
+  getLoopingAlarms: () => Promise.resolve([]),
   dismiss(notificationId) {
     removeNotification(notificationId);
     return Promise.resolve();

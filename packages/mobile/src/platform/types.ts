@@ -21,7 +21,10 @@ export interface PushService {
   unregister(): Promise<void>;
   /** Calls `listener` once per notification id. */
   onMessage(listener: (notification: Notification) => void): Unsubscribe;
-  /** Calls `listener` for each tap, including one that launched the app. */
+  /**
+   * Calls `listener` for each tap, including one that launched the app. After
+   * a launch without a tap, calls it for each alarm that is still sounding.
+   */
   onOpen(listener: (notification: Notification) => void): Unsubscribe;
   /** A handshake refused as unauthorized is reported as `session.revoked`. */
   onServerEvent<Name extends keyof ServerEvents>(

@@ -99,6 +99,21 @@ describe('on Android', () => {
     expect((await displayIntrusion()).id).toBe(INTRUSION.id);
   });
 
+  it('lists only the displayed alarms whose sound loops', async () => {
+    phone.NotifeeApiModule.getDisplayedNotifications.mockResolvedValue([
+      { notification: await displayIntrusion() },
+      { notification: await displayIntrusion({ id: 'test-1', type: 'test' }) },
+      {
+        notification: await displayIntrusion({
+          id: 'event-2',
+          type: 'powerLost',
+        }),
+      },
+      { notification: { title: 'Connected' } },
+    ]);
+    expect(await presenter.getLoopingAlarms()).toEqual([INTRUSION]);
+  });
+
   it('posts a notice silently while a siren loops', async () => {
     const notification = await displayIntrusion();
     phone.NotifeeApiModule.getDisplayedNotifications.mockResolvedValue([

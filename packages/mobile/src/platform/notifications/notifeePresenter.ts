@@ -41,12 +41,26 @@ function getAlarmOptions({ type }: Notification): NotificationAndroid {
   };
 }
 
+/** Null for a notification that `displayNotification` did not post. */
+function parseNotification(
+  posted: NotifeeNotification | undefined
+): Notification | null {
+  const notificationJson = posted?.data?.notificationJson;
+  return typeof notificationJson === 'string'
+    ? (JSON.parse(notificationJson) as Notification)
+    : null;
+}
+
+async function getLoopingAlarms(): Promise<Notification[]> {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed
+    .filter(({ notification }) => notification.android?.loopSound)
+    .flatMap(({ notification }) => parseNotification(notification) ?? []);
+}
+
 /** Android plays one notification sound at a time: a notice would end a siren. */
 async function getNoticeOptions(): Promise<NotificationAndroid> {
-  const displayed = await notifee.getDisplayedNotifications();
-  const hasLoopingAlarm = displayed.some(
-    ({ notification }) => notification.android?.loopSound
-  );
+  const hasLoopingAlarm = (await getLoopingAlarms()).length > 0;
   // Only the group's summary may alert, and this group has none.
   return hasLoopingAlarm
     ? {
@@ -113,10 +127,10 @@ function setPressHandler(handler: (notification: Notification) => void): void {
   let lastPressedId: string | undefined;
 
   function handlePress(pressed: NotifeeNotification | undefined): void {
-    const notificationJson = pressed?.data?.notificationJson;
-    if (typeof notificationJson === 'string' && pressed?.id !== lastPressedId) {
-      lastPressedId = pressed?.id;
-      handler(JSON.parse(notificationJson) as Notification);
+    const notification = parseNotification(pressed);
+    if (notification !== null && notification.id !== lastPressedId) {
+      lastPressedId = notification.id;
+      handler(notification);
     }
   }
 
@@ -136,6 +150,7 @@ function setPressHandler(handler: (notification: Notification) => void): void {
 
 export const notifeePresenter: NotificationPresenter = {
   display: queueDisplay,
+  getLoopingAlarms,
   dismiss: notificationId =>
     notifee.cancelDisplayedNotification(notificationId),
   dismissAll: () => notifee.cancelDisplayedNotifications(),

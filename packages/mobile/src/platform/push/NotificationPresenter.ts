@@ -7,6 +7,8 @@ export interface NotificationPresenter {
    * an alarm. The server then still sends its escalation email.
    */
   display(notification: Notification): Promise<boolean>;
+  /** Displayed alarms whose sound loops until dismissed. Android only. */
+  getLoopingAlarms(): Promise<Notification[]>;
   dismiss(notificationId: string): Promise<void>;
   dismissAll(): Promise<void>;
   /** Called once, at start-up. `handler` receives every tap. */

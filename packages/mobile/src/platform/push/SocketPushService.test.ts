@@ -196,3 +196,28 @@ describe('taps', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+describe('launch while alarms are sounding', () => {
+  const LATER_ALARM = {
+    ...INTRUSION,
+    id: 'event-2',
+    at: '2027-01-11T01:15:00.000Z',
+  };
+
+  async function collectOpenedAlarms() {
+    presenter.getLoopingAlarms.mockResolvedValue([LATER_ALARM, INTRUSION]);
+    const listener = jest.fn();
+    push.onOpen(listener);
+    await flushPromises();
+    return listener.mock.calls.flat();
+  }
+
+  it('opens each alarm, oldest first, after a launch without a tap', async () => {
+    expect(await collectOpenedAlarms()).toEqual([INTRUSION, LATER_ALARM]);
+  });
+
+  it('opens only the tapped alarm after a launch by a tap', async () => {
+    pressIntrusion();
+    expect(await collectOpenedAlarms()).toEqual([INTRUSION]);
+  });
+});

@@ -76,7 +76,11 @@ export class SocketPushService implements PushService {
   onOpen(listener: (notification: Notification) => void): Unsubscribe {
     const unsubscribe = this.openListeners.add(listener);
     const notification = this.pendingOpen;
-    if (notification !== null) {
+    if (notification === null) {
+      this.openLoopingAlarms().catch((error: unknown) =>
+        console.error('Failed to read the displayed notifications', error)
+      );
+    } else {
       this.pendingOpen = null;
       listener(notification);
     }
@@ -107,6 +111,17 @@ export class SocketPushService implements PushService {
   async dismissNotification(notificationId: string): Promise<void> {
     await Promise.allSettled([this.displayResults.get(notificationId)]);
     await this.presenter.dismiss(notificationId);
+  }
+
+  /**
+   * An alarm that arrived while the user interface was closed reached no
+   * listener. Oldest first, so that the newest alarm's screen is on top.
+   */
+  private async openLoopingAlarms(): Promise<void> {
+    const alarms = await this.presenter.getLoopingAlarms();
+    alarms
+      .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+      .forEach(alarm => this.openListeners.emit(alarm));
   }
 
   private openConnection(token: string): void {

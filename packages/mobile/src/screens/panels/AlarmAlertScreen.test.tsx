@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { API_URL } from '../../../test/fakeApi';
 import {
   buildCommand,
   buildEvent,
   buildPanel,
   PANEL_ID,
 } from '../../../test/fixtures';
+import { createMockPresenter } from '../../../test/pushServer';
 import { advanceTime } from '../../../test/render';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { SocketPushService } from '../../platform/push/SocketPushService';
 import type { Notification, Panel, PanelEvent } from '../../services/types';
 
 const BEFORE_ALARM = '2027-01-10T11:00:00.000Z';
@@ -62,6 +65,20 @@ describe('opening', () => {
       expect(screen.getByText('Zone 3 · Kitchen window')).toBeOnTheScreen();
     }
   );
+
+  it('opens at launch for an alarm that is still sounding', async () => {
+    const presenter = createMockPresenter();
+    presenter.getLoopingAlarms.mockResolvedValue([INTRUSION]);
+    const push = new SocketPushService(API_URL, presenter);
+
+    await renderApp({
+      setUp({ platform }) {
+        platform.push.onOpen = listener => push.onOpen(listener);
+      },
+    });
+
+    expect(screen.getByText('Zone 3 · Kitchen window')).toBeOnTheScreen();
+  });
 
   it('opens for the tap that launched the app', async () => {
     await renderApp({
