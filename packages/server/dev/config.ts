@@ -1,19 +1,18 @@
 // The dev entry point's variables, and its defaults for the server's.
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { z } from 'zod';
+import { PACKAGE_DIRECTORY } from '../src/common/package-directory.js';
 import {
   parseConfig,
   parseEnvironment,
   type Config,
 } from '../src/config/config.js';
 
-export const PACKAGE_DIRECTORY = dirname(
-  createRequire(import.meta.url).resolve('#package.json')
-);
+export const DEFAULT_DATABASE_URL =
+  'postgres://postgres:postgres@localhost:5432/wardline_dev';
 
 const SERVER_DEFAULTS = {
-  DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/wardline_dev',
+  DATABASE_URL: DEFAULT_DATABASE_URL,
   MAIL_FROM: 'no-reply@wardline.example',
   LOG_LEVEL: 'warn',
   CORS_ORIGINS: 'http://localhost:5173,http://127.0.0.1:5173',
@@ -28,7 +27,7 @@ const devConfigSchema = z.object({
   DEV_SEED: z.stringbool().default(true),
 });
 
-export type DevConfig = Config & z.infer<typeof devConfigSchema>;
+type DevConfig = Config & z.infer<typeof devConfigSchema>;
 
 /** Ignores HOST and SMTP_URL in `environment`: nothing leaves the machine. */
 export function parseDevConfig(

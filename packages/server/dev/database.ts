@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { runWithClient } from '../src/database/client.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const DATABASE_MISSING_CODE = '3D000';
@@ -18,16 +19,10 @@ export function getDatabaseName(databaseUrl: string): string {
 }
 
 async function runStatement(url: string, statement: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  await client.connect();
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+  await runWithClient(
+    { connectionString: url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    client => client.query(statement)
+  );
 }
 
 async function hasDatabase(databaseUrl: string): Promise<boolean> {

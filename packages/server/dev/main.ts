@@ -1,6 +1,5 @@
 // Dev entry point: the server with simulated panels, an SMTP inbox, an
 // adjustable clock and the dev console, all on loopback.
-import { createApplication } from '../src/application.js';
 import { ConfigError } from '../src/config/config.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { SweepService } from '../src/sweep/sweep.service.js';
@@ -11,9 +10,9 @@ import {
   DatabaseUnavailableError,
   getDatabaseName,
 } from './database.js';
+import { createDevEnvironment } from './environment.js';
 import { seedDemoData } from './seed/seed.js';
-import { OffsetClock, Simulator, SmtpInbox } from './simulator/index.js';
-import { SimulationDriver } from './simulator/simulation-driver.js';
+import { SmtpInbox } from './simulator/index.js';
 import { StateFile } from './state-file.js';
 
 const PANEL_TICK_INTERVAL_MS = 250;
@@ -31,13 +30,8 @@ async function startDevServer(): Promise<void> {
   await migrateDatabase(config.DATABASE_URL);
 
   const savedState = stateFile.readState();
-  const clock = new OffsetClock(savedState?.clockOffsetMs);
-  const simulator = new Simulator(clock, savedState?.panels);
-  const { relay, network } = simulator;
-  const application = await createApplication({ config, clock, relay });
-  await application.init();
-  const driver = new SimulationDriver(application, simulator, clock);
-  const environment = { application, clock, simulator, inbox, driver };
+  const environment = await createDevEnvironment(config, inbox, savedState);
+  const { application, clock, simulator, driver } = environment;
 
   if (!savedState && config.DEV_SEED) {
     console.log('Seeding the demo accounts and panels…');
@@ -59,7 +53,7 @@ async function startDevServer(): Promise<void> {
     setInterval(saveState, SAVE_INTERVAL_MS),
     setInterval(() => {
       simulator.runDueTransitions();
-      network.waitUntilDelivered().catch(console.error);
+      simulator.network.waitUntilDelivered().catch(console.error);
     }, PANEL_TICK_INTERVAL_MS),
   ];
 

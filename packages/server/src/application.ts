@@ -21,7 +21,7 @@ import {
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface ApplicationOptions extends Omit<Dependencies, 'logger'> {
+interface ApplicationOptions extends Omit<Dependencies, 'logger'> {
   /** Defaults to stdout. */
   logDestination?: DestinationStream;
 }

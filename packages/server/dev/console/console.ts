@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { isLoopbackHost } from '../../src/config/config.js';
-import { PACKAGE_DIRECTORY } from '../config.js';
+import { PACKAGE_DIRECTORY } from '../../src/common/package-directory.js';
 import type { DevEnvironment } from '../environment.js';
 import { DEMO_MEMBER, DEMO_OWNER } from '../seed/demo-data.js';
 import { HttpError } from './http-error.js';

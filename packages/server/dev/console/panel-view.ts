@@ -19,7 +19,7 @@ type VisibleState = Pick<
   | 'failsUpgrades'
 >;
 
-export interface PanelView extends Snapshot, VisibleState {
+interface PanelView extends Snapshot, VisibleState {
   /** The name in the seed. A panel does not know the name that the app shows. */
   name: string | null;
   zoneNames: string[];

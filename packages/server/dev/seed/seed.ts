@@ -39,7 +39,7 @@ function getTimeDaysAgo(dayCount: number, plainTime: string): number {
     .epochMilliseconds;
 }
 
-async function advanceTo(
+async function advanceTimeTo(
   { clock, driver }: DevEnvironment,
   time: number,
   maxSweepCount = 1
@@ -112,17 +112,17 @@ export async function seedDemoData(environment: DevEnvironment): Promise<void> {
   for (const [index, timeline] of createTimelines(scenario).entries()) {
     for (const [plainTime, runAction] of Object.entries(timeline)) {
       const time = getTimeDaysAgo(HISTORY_DAY_COUNT - index, plainTime);
-      await advanceTo(environment, time);
+      await advanceTimeTo(environment, time);
       await runAction();
     }
   }
   await scenario.owner.signOut();
   await scenario.member.signOut();
 
-  await advanceTo(environment, Date.now() - FINAL_OUTAGE_MS);
+  await advanceTimeTo(environment, Date.now() - FINAL_OUTAGE_MS);
   scenario.shop.device.setPowerSource('backup');
   simulator.relay.setMode(STUDIO_PANEL.simNumber, 'silent');
-  await advanceTo(environment, Date.now(), FINAL_OUTAGE_SWEEP_COUNT);
+  await advanceTimeTo(environment, Date.now(), FINAL_OUTAGE_SWEEP_COUNT);
   clock.offsetMs = 0;
 
   simulator.addPanel(UNPAIRED_PANEL);

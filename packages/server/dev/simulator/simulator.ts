@@ -18,12 +18,12 @@ export const RELAY_NUMBER = '+447700900000';
 
 const LOGGED_TEXT_COUNT = 100;
 
-export type ServerReceiver = (message: {
+type ServerReceiver = (message: {
   from: string;
   text: string;
 }) => Promise<void>;
 
-export interface LoggedText extends NetworkText {
+interface LoggedText extends NetworkText {
   at: Date;
   action: TextAction;
 }

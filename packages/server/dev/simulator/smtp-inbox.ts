@@ -8,7 +8,7 @@ import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 
 const RETAINED_EMAIL_COUNT = 1000;
 
-export interface Email {
+interface Email {
   to: string;
   subject: string;
   text: string;

@@ -8,7 +8,7 @@ export interface NetworkText {
 }
 
 export type TextAction = 'deliver' | 'hold' | 'drop' | 'duplicate';
-export type TextInterceptor = (text: NetworkText) => TextAction;
+type TextInterceptor = (text: NetworkText) => TextAction;
 
 /** Delivers asynchronously: in order for one SIM number, concurrently for several. */
 export class TextNetwork {

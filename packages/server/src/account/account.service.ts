@@ -102,7 +102,7 @@ export class AccountService {
         else await this.panels.deleteLockedPanel(transaction, panel);
       }
       const rooms = [getUserRoom(userId)];
-      this.publisher.publish(transaction, rooms, 'session.revoked', {});
+      this.publisher.publishEvent(transaction, rooms, 'session.revoked', {});
     });
   }
 

@@ -11,13 +11,10 @@ import {
 import { ApiError } from '../common/api-error.js';
 import { batchLookups } from '../common/batching.js';
 import { computeHash } from '../common/hash.js';
-import {
-  cacheStatement,
-  Database,
-  type Queries,
-} from '../database/database.js';
+import { Database, type Queries } from '../database/database.js';
 import { isAnyOf } from '../database/operators.js';
 import { sessions } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import { getSessionRoom, Publisher } from '../push/publisher.js';
 
 export const SESSION_IDLE_LIMIT_SEC = 90 * SECONDS_PER_DAY;
@@ -140,7 +137,7 @@ export class SessionsService {
         .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)));
       if (!rowCount) throw new ApiError('notFound', 'No such session');
       const rooms = [getSessionRoom(sessionId)];
-      this.publisher.publish(transaction, rooms, 'session.revoked', {});
+      this.publisher.publishEvent(transaction, rooms, 'session.revoked', {});
     });
   }
 

@@ -133,7 +133,7 @@ export class CommandLifecycle {
   publishCommand(transaction: Transaction, command: CommandRow): void {
     const rooms = [getUserRoom(command.userId)];
     const payload = mapCommand(command);
-    this.publisher.publish(transaction, rooms, 'command.changed', payload);
+    this.publisher.publishEvent(transaction, rooms, 'command.changed', payload);
   }
 
   async expireCommands(): Promise<void> {

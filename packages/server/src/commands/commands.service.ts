@@ -4,12 +4,9 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { addSeconds, Clock, SECONDS_PER_MINUTE } from '../clock/clock.js';
 import { ApiError } from '../common/api-error.js';
 import { CONFIG, type Config } from '../config/config.js';
-import {
-  cacheStatement,
-  Database,
-  type Queries,
-} from '../database/database.js';
+import { Database, type Queries } from '../database/database.js';
 import { commands } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import {
   lockAccessiblePanel,
   type PanelAccess,

@@ -41,7 +41,7 @@ export class SignedTextSender {
     instruction: SignedInstruction
   ): void {
     transaction.afterCommit(() =>
-      this.backgroundTasks.run(`send ${instruction.type}`, () =>
+      this.backgroundTasks.runTask(`send ${instruction.type}`, () =>
         this.sendInstruction(panel, instruction)
       )
     );

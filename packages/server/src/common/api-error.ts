@@ -26,7 +26,7 @@ const STATUS_BY_ERROR_CODE = {
   mailUnavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const apiErrorSchema = z
   .object({

@@ -9,7 +9,7 @@ export class BackgroundTasks {
   constructor(private readonly logger: Logger) {}
 
   /** Logs a failure of `task` under `name`. */
-  run(name: string, task: () => Promise<unknown>): void {
+  runTask(name: string, task: () => Promise<unknown>): void {
     const promise = Promise.resolve()
       .then(task)
       .catch((error: unknown) =>

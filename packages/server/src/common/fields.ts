@@ -111,7 +111,9 @@ export function requireUnique<Item>(
 ): (items: Item[], context: z.RefinementCtx) => void {
   return (items, context) => {
     const keys = items.map(getKey);
-    const index = keys.findIndex((key, at) => keys.indexOf(key) !== at);
+    const index = keys.findIndex(
+      (key, keyIndex) => keys.indexOf(key) !== keyIndex
+    );
     if (index === -1) return;
     context.addIssue({
       code: 'custom',

@@ -6,8 +6,9 @@ import {
   StandardSchemaValidationPipe,
 } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createValidationError } from './api-error.js';
+import { idInputSchema } from './fields.js';
 
 export const MAX_BODY_BYTES = 32 * 1024;
 export const SERVER_TIME_HEADER = 'X-Server-Time';
@@ -21,9 +22,9 @@ export function Responds(status: number, schema?: z.ZodType): MethodDecorator {
 }
 
 export function parseId(name: string, value: unknown): string {
-  const id = z.guid().safeParse(value).data;
+  const id = idInputSchema.safeParse(value).data;
   if (!id) throw createValidationError(name, 'must be a UUID');
-  return id.toLowerCase();
+  return id;
 }
 
 /** Injects the path parameter `name`, which must be a UUID. */

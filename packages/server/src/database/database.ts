@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { BackgroundTasks } from '../common/background-tasks.js';
-import { computeHash } from '../common/hash.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Logger } from '../logging/logger.js';
 import {
@@ -34,47 +33,6 @@ export interface Transaction {
   queries: Queries;
   /** Calls `callback` once the transaction has committed, and never otherwise. */
   afterCommit(callback: () => void): void;
-}
-
-/** Caches the result of `build` per connection. For prepared statements on hot paths. */
-export function cacheStatement<Statement extends object>(
-  build: (queries: Queries) => Statement
-): (queries: Queries) => Statement {
-  const statements = new WeakMap<Queries, Statement>();
-  return queries => {
-    const statement = statements.get(queries) ?? build(queries);
-    statements.set(queries, statement);
-    return statement;
-  };
-}
-
-/**
- * Like cacheStatement(), for SQL that depends on which of `values` are defined.
- * `build` receives their keys. Each combination stays prepared, so keep them few.
- */
-export function cacheStatementVariants<
-  Key extends string,
-  Statement extends object,
->(
-  build: (
-    queries: Queries,
-    keys: Key[]
-  ) => { toSQL(): { sql: string }; prepare(name: string): Statement }
-): (queries: Queries, values: Partial<Record<Key, unknown>>) => Statement {
-  const variants = new Map<string, (queries: Queries) => Statement>();
-  return (queries, values) => {
-    const keys = (Object.keys(values) as Key[]).filter(
-      key => values[key] !== undefined
-    );
-    const getStatement =
-      variants.get(keys.join()) ??
-      cacheStatement(connection => {
-        const query = build(connection, keys);
-        return query.prepare(computeHash(query.toSQL().sql));
-      });
-    variants.set(keys.join(), getStatement);
-    return getStatement(queries);
-  };
 }
 
 /** Returns the row of a statement that always yields one. */

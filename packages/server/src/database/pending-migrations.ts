@@ -1,5 +1,6 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
+import { runWithClient } from './client.js';
 import { CONNECTION_OPTIONS } from './database.js';
 import { MIGRATIONS_DIRECTORY } from './migrate.js';
 
@@ -12,23 +13,15 @@ export async function hasPendingMigrations(
   const migrations = readMigrationFiles({
     migrationsFolder: MIGRATIONS_DIRECTORY,
   });
-  const client = new pg.Client({
-    ...CONNECTION_OPTIONS,
-    connectionString: databaseUrl,
-  });
-  // A dropped connection also rejects the query, which reports it.
-  client.on('error', () => undefined);
-  await client.connect();
   try {
-    const { rows } = await client.query(
-      'select id from drizzle.__drizzle_migrations'
+    const { rows } = await runWithClient(
+      { ...CONNECTION_OPTIONS, connectionString: databaseUrl },
+      client => client.query('select id from drizzle.__drizzle_migrations')
     );
     return rows.length < migrations.length;
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE)
       return true;
     throw error;
-  } finally {
-    await client.end();
   }
 }

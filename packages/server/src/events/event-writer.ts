@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import {
-  cacheStatement,
   getOnlyRow,
   type Queries,
   type Transaction,
@@ -13,6 +12,7 @@ import {
   users,
   type EventRow,
 } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import type { PanelView } from '../panels/panel-view.js';
 import type { PanelEvent as ReportedEvent } from '../protocol/index.js';
 import { NotificationsService } from '../push/notifications.service.js';
@@ -101,7 +101,7 @@ export class EventWriter {
     );
 
     await this.notifications.notifyMembers(transaction, panel, event);
-    this.publisher.publish(
+    this.publisher.publishEvent(
       transaction,
       panel.members.map(({ userId }) => getUserRoom(userId)),
       'event.created',

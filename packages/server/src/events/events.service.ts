@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { cacheStatementVariants, Database } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { events, memberships } from '../database/schema/index.js';
+import { cacheStatementVariants } from '../database/statements.js';
 import { checkAccess } from '../panels/panel-access.js';
 import {
   encodeCursor,

@@ -130,7 +130,7 @@ export class InvitesService {
         lifetimeDays: LIFETIME_DAYS,
       });
       transaction.afterCommit(() =>
-        this.backgroundTasks.run('send invite', () =>
+        this.backgroundTasks.runTask('send invite', () =>
           this.mailer.sendMail(mail)
         )
       );

@@ -141,7 +141,9 @@ export class MembersService {
       await deleteMemberData(queries, panelId, userId);
 
       const rooms = [getUserRoom(userId)];
-      this.publisher.publish(transaction, rooms, 'panel.removed', { panelId });
+      this.publisher.publishEvent(transaction, rooms, 'panel.removed', {
+        panelId,
+      });
       await this.publishMembers(transaction, panelId);
     });
   }

@@ -1,13 +1,14 @@
 // The one access rule for panels: 404 for a non-member, 403 for a member on an owner's call.
 import { and, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../common/api-error.js';
-import { cacheStatement, type Queries } from '../database/database.js';
+import type { Queries } from '../database/database.js';
 import {
   memberships,
   panels,
   type PanelRow,
   type Role,
 } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 
 export interface PanelAccess {
   userId: string;

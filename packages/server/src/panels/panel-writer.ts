@@ -2,13 +2,10 @@ import { Inject, Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../clock/clock.js';
 import { CONFIG, type Config } from '../config/config.js';
-import {
-  cacheStatementVariants,
-  getOnlyRow,
-  type Transaction,
-} from '../database/database.js';
+import { getOnlyRow, type Transaction } from '../database/database.js';
 import { createNullablePlaceholder } from '../database/operators.js';
 import { panels, role, type PanelRow } from '../database/schema/index.js';
+import { cacheStatementVariants } from '../database/statements.js';
 import { getUserRoom, Publisher } from '../push/publisher.js';
 import type { ServerEvents } from '../push/push.dto.js';
 import { mapPanel, panelViewColumns, type PanelView } from './panel-view.js';
@@ -71,7 +68,7 @@ export class PanelWriter {
     panel: PanelView,
     resource: ServerEvents['panel.invalidated']['resource']
   ): void {
-    this.publisher.publish(
+    this.publisher.publishEvent(
       transaction,
       panel.members.map(({ userId }) => getUserRoom(userId)),
       'panel.invalidated',
@@ -85,7 +82,7 @@ export class PanelWriter {
       const rooms = panel.members
         .filter(member => member.role === memberRole)
         .map(({ userId }) => getUserRoom(userId));
-      this.publisher.publish(transaction, rooms, 'panel.changed', {
+      this.publisher.publishEvent(transaction, rooms, 'panel.changed', {
         panel: mapPanel(
           panel,
           memberRole,

@@ -2,16 +2,13 @@ import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { SignedTextSender } from '../commands/signed-text-sender.js';
 import { CONFIG, type Config } from '../config/config.js';
-import {
-  cacheStatement,
-  Database,
-  type Transaction,
-} from '../database/database.js';
+import { Database, type Transaction } from '../database/database.js';
 import {
   memberships,
   panels,
   type PanelRow,
 } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import { getUserRoom, Publisher } from '../push/publisher.js';
 import {
   createPanelNotFoundError,
@@ -102,7 +99,7 @@ export class PanelsService {
       .returning();
     await queries.delete(panels).where(eq(panels.id, panel.id));
 
-    this.publisher.publish(
+    this.publisher.publishEvent(
       transaction,
       members.map(({ userId }) => getUserRoom(userId)),
       'panel.removed',

@@ -2,7 +2,7 @@
 // both directions, so a value can never add a separator to a text.
 import { z } from 'zod';
 
-export type FieldCodec<Value> = z.ZodType<Value, string>;
+type FieldCodec<Value> = z.ZodType<Value, string>;
 
 type FieldCodecs<Value> = { [Key in keyof Value]: FieldCodec<Value[Key]> };
 

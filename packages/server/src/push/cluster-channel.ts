@@ -18,7 +18,7 @@ const BATCH_INTERVAL_MS = 20;
 /** A NOTIFY payload must be shorter than 8000 bytes. */
 const CHUNK_PATTERN = /.{1,7900}/g;
 
-export interface ClusterListener<Message> {
+interface ClusterListener<Message> {
   onMessages(messages: Message[]): void;
   /** Follows a reconnect, and the end of an instance that may have had unsent messages. */
   onPossibleLoss(): void;

@@ -44,7 +44,7 @@ export class EscalationsService {
     if (freeSlotCount <= 0) return;
     for (const escalation of await this.claimEscalations(freeSlotCount)) {
       this.sendingCount++;
-      this.backgroundTasks.run('send escalation', () =>
+      this.backgroundTasks.runTask('send escalation', () =>
         this.sendEscalation(escalation).finally(() => this.sendingCount--)
       );
     }

@@ -10,11 +10,7 @@ import {
   SECONDS_PER_DAY,
   SECONDS_PER_MINUTE,
 } from '../clock/clock.js';
-import {
-  cacheStatement,
-  Database,
-  type Transaction,
-} from '../database/database.js';
+import { Database, type Transaction } from '../database/database.js';
 import { isAnyOf } from '../database/operators.js';
 import {
   deliveries,
@@ -25,6 +21,7 @@ import {
   type PanelRow,
   type Role,
 } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import type { PanelMember } from '../panels/panel-view.js';
 import { RateLimiter, type RateLimit } from '../rate-limits/rate-limiter.js';
 import { getSessionRoom, getUserRoom, Publisher } from './publisher.js';
@@ -117,7 +114,12 @@ export class NotificationsService {
     });
 
     const rooms = panel.members.map(({ userId }) => getUserRoom(userId));
-    this.publisher.publish(transaction, rooms, 'notification', notification);
+    this.publisher.publishEvent(
+      transaction,
+      rooms,
+      'notification',
+      notification
+    );
   }
 
   /** Delivers to the caller's phone only, with no event and no escalation. */
@@ -143,7 +145,12 @@ export class NotificationsService {
         createdAt: now,
       });
       const rooms = [getSessionRoom(sessionId)];
-      this.publisher.publish(transaction, rooms, 'notification', notification);
+      this.publisher.publishEvent(
+        transaction,
+        rooms,
+        'notification',
+        notification
+      );
     });
     return { notificationId: notification.id };
   }

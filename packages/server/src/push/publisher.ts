@@ -27,7 +27,7 @@ export class Publisher {
   constructor(private readonly clusterChannel: ClusterChannel<PushMessage>) {}
 
   /** Publishes after `transaction` commits. */
-  publish<Name extends keyof ServerEvents>(
+  publishEvent<Name extends keyof ServerEvents>(
     transaction: Transaction,
     rooms: string[],
     name: Name,

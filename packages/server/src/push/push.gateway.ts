@@ -108,11 +108,11 @@ export class PushGateway implements OnGatewayInit, OnApplicationBootstrap {
     socket.on('notification.acknowledge', (payload: unknown) => {
       const acknowledgement = acknowledgementSchema.safeParse(payload).data;
       if (!acknowledgement) return;
-      this.backgroundTasks.run('acknowledge notification', () =>
+      this.backgroundTasks.runTask('acknowledge notification', () =>
         this.storeAcknowledgement({ ...caller, ...acknowledgement })
       );
     });
-    this.backgroundTasks.run('emit pending deliveries', () =>
+    this.backgroundTasks.runTask('emit pending deliveries', () =>
       this.emitPendingDeliveries(caller.sessionId)
     );
   }

@@ -9,7 +9,7 @@ export interface OutgoingText {
 
 export const RELAY_ERROR_CODES = ['relayRefused', 'relayUnavailable'] as const;
 
-export type RelayErrorCode = (typeof RELAY_ERROR_CODES)[number];
+type RelayErrorCode = (typeof RELAY_ERROR_CODES)[number];
 
 export class RelayError extends Error {
   constructor(

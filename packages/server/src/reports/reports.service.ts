@@ -1,12 +1,9 @@
 // The entry point for every text that arrives from the mobile network.
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import {
-  cacheStatement,
-  Database,
-  type Transaction,
-} from '../database/database.js';
+import { Database, type Transaction } from '../database/database.js';
 import { panels } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import { Logger } from '../logging/logger.js';
 import { decodePanelMessage, PHONE_NUMBER_PATTERN } from '../protocol/index.js';
 import { PairingReplies } from './pairing-replies.js';

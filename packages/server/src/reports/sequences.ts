@@ -1,7 +1,8 @@
 // Tracks which reports of a pairing have arrived.
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { cacheStatement, type Queries } from '../database/database.js';
+import type { Queries } from '../database/database.js';
 import { reports, type PanelRow } from '../database/schema/index.js';
+import { cacheStatement } from '../database/statements.js';
 import { RETAINED_REPORT_COUNT } from '../protocol/index.js';
 
 const insertSequence = cacheStatement(queries =>

@@ -116,7 +116,7 @@ export class StatusPollsService {
 
     const instruction = createStatusInstruction(panel);
     transaction.afterCommit(() =>
-      this.backgroundTasks.run('send status', () =>
+      this.backgroundTasks.runTask('send status', () =>
         this.lifecycle.recordRelayAnswer(
           command,
           this.sender.sendInstruction(panel, instruction, command.id)

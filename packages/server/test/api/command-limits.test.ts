@@ -2,9 +2,9 @@ import { describe, expect } from 'vitest';
 import {
   getOutcome,
   it,
-  MINUTE_SEC,
   repeatRequest,
   SECOND_SIM_NUMBER,
+  SECONDS_PER_MINUTE,
   SIM_NUMBER,
 } from '../support/fixtures.js';
 
@@ -37,7 +37,7 @@ describe('after five wrong passwords', () => {
     owner,
     panel,
   }) => {
-    await environment.advanceTime(15 * MINUTE_SEC);
+    await environment.advanceTime(15 * SECONDS_PER_MINUTE);
 
     expect(getOutcome(await owner.requestCommand(panel, 'arm'))).toBe('202');
   });

@@ -2,9 +2,9 @@ import { describe, expect, vi } from 'vitest';
 import { Mailer } from '../../src/mail/mailer.js';
 import { SweepService } from '../../src/sweep/sweep.service.js';
 import {
-  HOUR_SEC,
   it,
-  MINUTE_SEC,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
   SIM_NUMBER,
   TestPhone,
 } from '../support/fixtures.js';
@@ -55,7 +55,7 @@ describe('an unacknowledged intrusion', () => {
     await TestPhone.signIn(environment, 'Owner');
     await panel.raiseAlarm();
     await environment.advanceTime(30);
-    await environment.advanceTime(HOUR_SEC);
+    await environment.advanceTime(SECONDS_PER_HOUR);
 
     expect(getRecipients(environment)).toEqual([
       member.account.email,
@@ -87,7 +87,7 @@ describe('an unacknowledged intrusion', () => {
     await Promise.all(
       servers.map(server => server.get(SweepService).runOnce())
     );
-    await environment.advanceTime(HOUR_SEC);
+    await environment.advanceTime(SECONDS_PER_HOUR);
 
     expect(getRecipients(environment)).toEqual([
       member.account.email,
@@ -110,10 +110,10 @@ describe('an unacknowledged intrusion', () => {
   }) => {
     environment.inbox.isAvailable = false;
     await panel.raiseAlarm();
-    await environment.advanceTime(HOUR_SEC);
+    await environment.advanceTime(SECONDS_PER_HOUR);
     environment.inbox.isAvailable = true;
-    await environment.advanceTime(5 * MINUTE_SEC);
-    await environment.advanceTime(5 * MINUTE_SEC);
+    await environment.advanceTime(5 * SECONDS_PER_MINUTE);
+    await environment.advanceTime(5 * SECONDS_PER_MINUTE);
 
     expect(getRecipients(environment)).toEqual([owner.account.email]);
   });
@@ -132,7 +132,7 @@ describe('an unacknowledged intrusion', () => {
     environment.clock.advanceTime(30_000);
     await stalledServer.get(SweepService).runOnce();
 
-    environment.clock.advanceTime(2 * MINUTE_SEC * 1000);
+    environment.clock.advanceTime(2 * SECONDS_PER_MINUTE * 1000);
     await environment.server.get(SweepService).runOnce();
     releaseMailer();
     await environment.waitUntilIdle();
@@ -151,7 +151,7 @@ describe('an acknowledgement', () => {
     await panel.raiseAlarm();
     await environment.advanceTime(29);
     await owner.acknowledgeNotifications(await owner.connectSocket());
-    await environment.advanceTime(HOUR_SEC);
+    await environment.advanceTime(SECONDS_PER_HOUR);
 
     expect(getRecipients(environment)).toEqual([]);
   });
@@ -195,14 +195,25 @@ it('emails a tamper alarm to members too', async ({
   ]);
 });
 
-it('emails lowBackup to owners only, and powerLost to nobody', async ({
+it('emails powerLost to nobody', async ({ environment, member, panel }) => {
+  const socket = await member.connectSocket();
+  panel.device.setPowerSource('backup');
+  await environment.advanceTime(30);
+
+  expect(socket.getPayloads('notification')).toContainEqual(
+    expect.objectContaining({ type: 'powerLost' })
+  );
+  expect(environment.inbox.getEmails()).toEqual([]);
+});
+
+it('emails lowBackup to owners only', async ({
   environment,
   owner,
   member,
   panel,
 }) => {
   panel.device.setPowerSource('backup');
-  await environment.advanceTime(9 * HOUR_SEC + 30);
+  await environment.advanceTime(9 * SECONDS_PER_HOUR + 30);
 
   expect(getRecipients(environment)).not.toContain(member.account.email);
   expect(environment.inbox.getEmails(owner.account.email)).toMatchObject([
@@ -213,7 +224,7 @@ it('emails lowBackup to owners only, and powerLost to nobody', async ({
 it('emails offline to owners only', async ({ environment, owner, member }) => {
   environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
   await member.call('POST /status-polls', {});
-  await environment.advanceTime(10 * MINUTE_SEC);
+  await environment.advanceTime(10 * SECONDS_PER_MINUTE);
   await environment.advanceTime(30);
 
   expect(environment.inbox.getEmails()).toMatchObject([

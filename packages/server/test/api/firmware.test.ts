@@ -2,10 +2,10 @@ import { expect } from 'vitest';
 import {
   AVAILABLE_FIRMWARE_VERSION,
   getOutcome,
-  HOUR_SEC,
   it,
-  MINUTE_SEC,
   PASSWORD,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
   SIM_NUMBER,
 } from '../support/fixtures.js';
 
@@ -100,8 +100,8 @@ it('refuses an upgrade in the state unknown', async ({
   panel,
 }) => {
   environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-  await environment.advanceTime(HOUR_SEC);
-  await environment.advanceTime(10 * MINUTE_SEC);
+  await environment.advanceTime(SECONDS_PER_HOUR);
+  await environment.advanceTime(10 * SECONDS_PER_MINUTE);
 
   expect(await getUpgradeOutcome(owner, panel)).toBe('409 panelArmed');
 });
@@ -149,8 +149,8 @@ it('fails the command when the panel was armed without a report', async ({
 });
 
 it.for([
-  [30 * MINUTE_SEC - 1, 'downloading'],
-  [30 * MINUTE_SEC, 'failed'],
+  [30 * SECONDS_PER_MINUTE - 1, 'downloading'],
+  [30 * SECONDS_PER_MINUTE, 'failed'],
 ])(
   'shows an upgrade without progress for %i s as %s',
   async ([seconds, firmwareStatus], { environment, owner, panel }) => {
@@ -170,7 +170,7 @@ it('allows a retry of a stalled upgrade', async ({
 }) => {
   await owner.sendCommand(panel, 'firmware');
   environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-  await environment.advanceTime(30 * MINUTE_SEC);
+  await environment.advanceTime(30 * SECONDS_PER_MINUTE);
 
   expect(await getUpgradeOutcome(owner, panel)).toBe('202');
 });
@@ -183,7 +183,7 @@ it('shows a stalled upgrade as done when the panel reports that', async ({
   await owner.sendCommand(panel, 'firmware');
   await environment.deliverTexts(
     await environment.holdReports(() =>
-      environment.advanceTime(30 * MINUTE_SEC)
+      environment.advanceTime(30 * SECONDS_PER_MINUTE)
     )
   );
 

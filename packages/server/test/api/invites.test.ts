@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 import {
-  DAY_SEC,
   getOutcome,
   it as baseIt,
   repeatRequest,
   SECOND_SIM_NUMBER,
+  SECONDS_PER_DAY,
   TestPhone,
 } from '../support/fixtures.js';
 
@@ -114,8 +114,8 @@ describe('an invite', () => {
   });
 
   it.for([
-    [7 * DAY_SEC - 1, '200'],
-    [7 * DAY_SEC, INVALID_INVITE],
+    [7 * SECONDS_PER_DAY - 1, '200'],
+    [7 * SECONDS_PER_DAY, INVALID_INVITE],
   ])(
     'after %i s gives %s',
     async ([seconds, expected], { environment, nonMember, invite }) => {

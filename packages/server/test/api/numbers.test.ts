@@ -1,9 +1,9 @@
 import { describe, expect } from 'vitest';
 import {
   getOutcome,
-  HOUR_SEC,
   it,
   PASSWORD,
+  SECONDS_PER_HOUR,
   SIM_NUMBER,
 } from '../support/fixtures.js';
 
@@ -151,9 +151,9 @@ it('imports the lists again when an acknowledgement is lost beyond RESEND', asyn
   await environment.interceptTexts('toServer', 'drop', async () => {
     await owner.saveList(panel, 'numbers', [CONTACT]);
     for (let count = 0; count < 19; count++)
-      await environment.advanceTime(HOUR_SEC);
+      await environment.advanceTime(SECONDS_PER_HOUR);
   });
-  await environment.advanceTime(HOUR_SEC);
+  await environment.advanceTime(SECONDS_PER_HOUR);
 
   expect(await listNumbers(owner, panel)).toMatchObject([STORED_NUMBER]);
 });

@@ -1,5 +1,10 @@
 import { expect } from 'vitest';
-import { DAY_SEC, HOUR_SEC, it, MINUTE_SEC } from '../support/fixtures.js';
+import {
+  it,
+  SECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+} from '../support/fixtures.js';
 
 it.beforeEach(async ({ environment, owner, panel }) => {
   await owner.call('POST /auth/code', { email: owner.account.email });
@@ -10,13 +15,13 @@ it.beforeEach(async ({ environment, owner, panel }) => {
 });
 
 it.for([
-  ['sign_in_challenges', 10 * MINUTE_SEC],
-  ['deliveries', 24 * HOUR_SEC],
-  ['rate_limits', DAY_SEC],
-  ['invites', 7 * DAY_SEC],
-  ['escalations', 7 * DAY_SEC],
-  ['commands', 30 * DAY_SEC],
-  ['sessions', 90 * DAY_SEC],
+  ['sign_in_challenges', 10 * SECONDS_PER_MINUTE],
+  ['deliveries', 24 * SECONDS_PER_HOUR],
+  ['rate_limits', SECONDS_PER_DAY],
+  ['invites', 7 * SECONDS_PER_DAY],
+  ['escalations', 7 * SECONDS_PER_DAY],
+  ['commands', 30 * SECONDS_PER_DAY],
+  ['sessions', 90 * SECONDS_PER_DAY],
 ])(
   'keeps a row of %s for %i s',
   async ([tableName, seconds], { environment }) => {
@@ -29,7 +34,7 @@ it.for([
 );
 
 it('keeps accounts, panels and history', async ({ environment }) => {
-  await environment.advanceTime(365 * DAY_SEC);
+  await environment.advanceTime(365 * SECONDS_PER_DAY);
 
   expect(await environment.dumpTables()).toMatchObject({
     users: [{}],

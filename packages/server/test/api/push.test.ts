@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
 import { serverEventsSchema } from '../../src/push/push.dto.js';
 import {
-  DAY_SEC,
   getOutcome,
   it,
   PASSWORD,
   repeatRequest,
+  SECONDS_PER_DAY,
   START_TIME,
   TestPhone,
 } from '../support/fixtures.js';
@@ -177,8 +177,8 @@ describe('a notification', () => {
   });
 
   it.for([
-    [DAY_SEC - 1, 1],
-    [DAY_SEC, 0],
+    [SECONDS_PER_DAY - 1, 1],
+    [SECONDS_PER_DAY, 0],
   ])(
     'that is %i s old is sent %i times on reconnect',
     async ([ageSec, count], { environment, owner, panel }) => {
@@ -226,15 +226,18 @@ describe('a test alarm', () => {
     ]);
   });
 
-  it('adds no event and sends no email', async ({
-    environment,
-    owner,
-    panel,
-  }) => {
+  it('adds no event', async ({ environment, owner, panel }) => {
     await owner.call('POST /account/test-alarm');
     await environment.advanceTime(30);
 
     expect(await owner.listEvents(`panelId=${panel.id}`)).toEqual([]);
+  });
+
+  it('sends no email', async ({ environment, owner }) => {
+    await owner.pairPanel();
+    await owner.call('POST /account/test-alarm');
+    await environment.advanceTime(30);
+
     expect(environment.inbox.getEmails()).toEqual([]);
   });
 

@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
 import { ReportsService } from '../../src/reports/reports.service.js';
 import {
-  HOUR_SEC,
   it,
-  MINUTE_SEC,
   PASSWORD,
   SECOND_SIM_NUMBER,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
   SIM_NUMBER,
   START_TIME,
 } from '../support/fixtures.js';
@@ -115,7 +115,7 @@ it("sets lastSeenAt to a late report's own time", async ({
   const reports = await environment.holdReports(() =>
     panel.device.useKeypad('arm', PASSWORD)
   );
-  environment.clock.advanceTime(10 * MINUTE_SEC * 1000);
+  environment.clock.advanceTime(10 * SECONDS_PER_MINUTE * 1000);
   await environment.deliverTexts(reports);
 
   expect(await owner.getPanel(panel)).toMatchObject({
@@ -192,7 +192,7 @@ describe('a lost report', () => {
     await environment.interceptTexts('toPanel', 'drop', () =>
       panel.device.presentRfidTag()
     );
-    await environment.advanceTime(HOUR_SEC);
+    await environment.advanceTime(SECONDS_PER_HOUR);
 
     expect(await owner.listEvents()).toMatchObject([
       { type: 'disarmed' },
@@ -226,7 +226,7 @@ describe('on backup power', () => {
     owner,
     panel,
   }) => {
-    await environment.advanceTime(30 * MINUTE_SEC);
+    await environment.advanceTime(30 * SECONDS_PER_MINUTE);
 
     expect(await owner.getPanel(panel)).toMatchObject({
       powerSource: 'backup',
@@ -234,11 +234,20 @@ describe('on backup power', () => {
     });
   });
 
-  it('powerLost is pushed, and lowBackup with 60 minutes left', async ({
+  it('powerLost is pushed at once', async ({ environment, owner }) => {
+    await environment.waitUntilIdle();
+
+    const socket = await owner.connectSocket();
+    expect(socket.getPayloads('notification')).toMatchObject([
+      { type: 'powerLost' },
+    ]);
+  });
+
+  it('lowBackup follows with 60 minutes left', async ({
     environment,
     owner,
   }) => {
-    await environment.advanceTime(9 * HOUR_SEC);
+    await environment.advanceTime(9 * SECONDS_PER_HOUR);
 
     const socket = await owner.connectSocket();
     expect(socket.getPayloads('notification')).toMatchObject([
@@ -252,7 +261,7 @@ describe('on backup power', () => {
     owner,
     panel,
   }) => {
-    await environment.advanceTime(11 * HOUR_SEC);
+    await environment.advanceTime(11 * SECONDS_PER_HOUR);
     const socket = await owner.connectSocket();
     panel.device.setPowerSource('mains');
     await panel.raiseAlarm();

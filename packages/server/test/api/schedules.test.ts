@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { DAY_SEC, HOUR_SEC, it } from '../support/fixtures.js';
+import { it, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../support/fixtures.js';
 
 const ENTRY = { days: [1, 3], time: '18:00', action: 'arm', enabled: true };
 
@@ -23,11 +23,14 @@ it('stores twenty entries in order, with their ids', async ({
   expect(panel.device.getState().schedules).toHaveLength(20);
 });
 
-it('sorts the days and drops a repeated one', async ({ owner, panel }) => {
-  await owner.saveList(panel, 'schedules', [{ ...ENTRY, days: [3, 1, 3] }]);
+it.for([[[3, 1]], [[1, 3, 3]], [[3, 1, 3]]])(
+  'stores the days %j as [1,3]',
+  async ([days], { owner, panel }) => {
+    await owner.saveList(panel, 'schedules', [{ ...ENTRY, days }]);
 
-  expect(await listSchedules(owner, panel)).toMatchObject([ENTRY]);
-});
+    expect(await listSchedules(owner, panel)).toMatchObject([ENTRY]);
+  }
+);
 
 it.for(['7:30', ' 07:30 '])(
   'stores the time %j as 07:30',
@@ -85,7 +88,7 @@ it("fires an entry in the panel's timezone", async ({
   panel,
 }) => {
   await owner.saveList(panel, 'schedules', [ENTRY]);
-  await environment.advanceTime(6 * HOUR_SEC);
+  await environment.advanceTime(6 * SECONDS_PER_HOUR);
 
   expect(await owner.listEvents()).toMatchObject([
     { type: 'armed', source: 'schedule', at: '2027-01-11T17:00:00.000Z' },
@@ -99,11 +102,11 @@ it.for([
   'fires an 02:30 entry once in Europe/Berlin on %s',
   async ([date, expectedTime], { environment, owner }) => {
     const { clock } = environment;
-    const startTime = Date.parse(date) - 2 * HOUR_SEC * 1000;
+    const startTime = Date.parse(date) - 2 * SECONDS_PER_HOUR * 1000;
     // In steps that are shorter than the idle limit of a session.
     while (clock.getTime() < startTime) {
       clock.advanceTime(
-        Math.min(startTime - clock.getTime(), 80 * DAY_SEC * 1000)
+        Math.min(startTime - clock.getTime(), 80 * SECONDS_PER_DAY * 1000)
       );
       await owner.call('GET /account');
     }
@@ -115,9 +118,9 @@ it.for([
       { ...ENTRY, days: [7], time: '02:30' },
     ]);
 
-    await environment.advanceTime(3 * HOUR_SEC);
+    await environment.advanceTime(3 * SECONDS_PER_HOUR);
     await owner.sendCommand(panel, 'disarm');
-    await environment.advanceTime(3 * HOUR_SEC);
+    await environment.advanceTime(3 * SECONDS_PER_HOUR);
 
     expect(await owner.listEvents('type=armed')).toMatchObject([
       { at: expectedTime },

@@ -1,9 +1,9 @@
 import { describe, expect } from 'vitest';
 import {
-  DAY_SEC,
   getOutcome,
-  HOUR_SEC,
   it,
+  SECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
   START_TIME,
   TestPhone,
 } from '../support/fixtures.js';
@@ -23,7 +23,7 @@ it("lists the user's own phones with their last use", async ({
 }) => {
   await TestPhone.signIn(environment, 'Owner', 'Tablet');
   await TestPhone.signIn(environment, 'Other');
-  await environment.advanceTime(HOUR_SEC);
+  await environment.advanceTime(SECONDS_PER_HOUR);
 
   expect(await owner.call('GET /account/sessions')).toMatchObject([
     {
@@ -103,8 +103,8 @@ it.for([[''], ['unknown'], [42], [{}]])(
 
 describe('a session', () => {
   it.for([
-    [90 * DAY_SEC - 1, '200'],
-    [90 * DAY_SEC, '401 unauthorized'],
+    [90 * SECONDS_PER_DAY - 1, '200'],
+    [90 * SECONDS_PER_DAY, '401 unauthorized'],
   ])(
     'that was unused for %i s gives %s',
     async ([seconds, expected], { environment, owner }) => {
@@ -115,18 +115,18 @@ describe('a session', () => {
   );
 
   it('is extended by a request', async ({ environment, owner }) => {
-    await environment.advanceTime(80 * DAY_SEC);
+    await environment.advanceTime(80 * SECONDS_PER_DAY);
     await owner.call('GET /panels');
-    await environment.advanceTime(80 * DAY_SEC);
+    await environment.advanceTime(80 * SECONDS_PER_DAY);
 
     expect(await getAccountOutcome(owner)).toBe('200');
   });
 
   it('is extended by an open socket', async ({ environment, owner }) => {
     const socket = await owner.connectSocket();
-    await environment.advanceTime(80 * DAY_SEC);
+    await environment.advanceTime(80 * SECONDS_PER_DAY);
     socket.disconnect();
-    await environment.advanceTime(80 * DAY_SEC);
+    await environment.advanceTime(80 * SECONDS_PER_DAY);
 
     expect(await getAccountOutcome(owner)).toBe('200');
   });

@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 import {
   getOutcome,
-  HOUR_SEC,
   it,
-  MINUTE_SEC,
   repeatRequest,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
   TestPhone,
 } from '../support/fixtures.js';
 
@@ -95,8 +95,8 @@ describe('a sign-in code', () => {
   });
 
   it.for([
-    [10 * MINUTE_SEC - 1, '200'],
-    [10 * MINUTE_SEC, '400 invalidCode code'],
+    [10 * SECONDS_PER_MINUTE - 1, '200'],
+    [10 * SECONDS_PER_MINUTE, '400 invalidCode code'],
   ])(
     'after %i s gives %s',
     async ([ageSec, expected], { environment, anonymous }) => {
@@ -206,7 +206,7 @@ describe('the limit of codes', () => {
   it('resets after 15 minutes', async ({ environment, anonymous }) => {
     await environment.restartServer({ SIGN_IN_CODES_PER_EMAIL: '1' });
     await requestCode(environment);
-    environment.clock.advanceTime(15 * MINUTE_SEC * 1000);
+    environment.clock.advanceTime(15 * SECONDS_PER_MINUTE * 1000);
 
     const response = await anonymous.request('POST /auth/code', {
       email: EMAIL,
@@ -218,13 +218,13 @@ describe('the limit of codes', () => {
     await environment.restartServer({ SIGN_IN_CODES_PER_EMAIL: '1' });
 
     const outcomes = await repeatRequest(7, () => {
-      environment.clock.advanceTime(HOUR_SEC * 1000);
+      environment.clock.advanceTime(SECONDS_PER_HOUR * 1000);
       return anonymous.request('POST /auth/code', { email: EMAIL });
     });
     expect(outcomes).toEqual([...Array(6).fill('200'), '429 rateLimited']);
   });
 
-  it('counts no code that an SMTP outage kept from being sent', async ({
+  it('counts no code whose mail was not sent', async ({
     environment,
     anonymous,
   }) => {

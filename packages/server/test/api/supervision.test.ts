@@ -2,11 +2,11 @@ import { describe, expect } from 'vitest';
 import { SweepService } from '../../src/sweep/sweep.service.js';
 import {
   getOutcome,
-  HOUR_SEC,
   it,
-  MINUTE_SEC,
   PASSWORD,
   SECOND_SIM_NUMBER,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
   SIM_NUMBER,
 } from '../support/fixtures.js';
 
@@ -15,15 +15,15 @@ function countPolls(environment) {
   return environment.getSentTexts(SIM_NUMBER, 'STATUS').length - 1;
 }
 
-async function missPoll(environment, relayMode = 'silent') {
+async function timeOutPoll(environment, relayMode = 'silent') {
   environment.simulator.relay.setMode(SIM_NUMBER, relayMode);
-  await environment.advanceTime(HOUR_SEC);
-  await environment.advanceTime(10 * MINUTE_SEC);
+  await environment.advanceTime(SECONDS_PER_HOUR);
+  await environment.advanceTime(10 * SECONDS_PER_MINUTE);
 }
 
 it.for([
-  [HOUR_SEC - 1, 0],
-  [HOUR_SEC, 1],
+  [SECONDS_PER_HOUR - 1, 0],
+  [SECONDS_PER_HOUR, 1],
 ])(
   'after %i s of silence has sent %i polls',
   async ([seconds, pollCount], { environment, owner }) => {
@@ -37,7 +37,7 @@ it.for([
 it('polls after STATUS_POLL_INTERVAL_MIN', async ({ environment, owner }) => {
   await environment.restartServer({ STATUS_POLL_INTERVAL_MIN: '5' });
   await owner.pairPanel();
-  await environment.advanceTime(5 * MINUTE_SEC);
+  await environment.advanceTime(5 * SECONDS_PER_MINUTE);
 
   expect(countPolls(environment)).toBe(1);
 });
@@ -47,9 +47,9 @@ it('does not poll a panel that has reported within the interval', async ({
   owner,
   panel,
 }) => {
-  await environment.advanceTime(30 * MINUTE_SEC);
+  await environment.advanceTime(30 * SECONDS_PER_MINUTE);
   await owner.sendCommand(panel, 'arm');
-  await environment.advanceTime(30 * MINUTE_SEC);
+  await environment.advanceTime(30 * SECONDS_PER_MINUTE);
 
   expect(countPolls(environment)).toBe(0);
 });
@@ -57,7 +57,7 @@ it('does not poll a panel that has reported within the interval', async ({
 it('polls once with two instances', async ({ environment, owner }) => {
   await owner.pairPanel();
   const servers = [environment.server, await environment.startServer()];
-  environment.clock.advanceTime(HOUR_SEC * 1000);
+  environment.clock.advanceTime(SECONDS_PER_HOUR * 1000);
   await Promise.all(servers.map(server => server.get(SweepService).runOnce()));
   await environment.waitUntilIdle();
 
@@ -81,7 +81,7 @@ it('keeps the state of a panel that answers', async ({
   owner,
   panel,
 }) => {
-  await missPoll(environment, 'ack');
+  await timeOutPoll(environment, 'ack');
 
   expect(await owner.getPanel(panel)).toMatchObject({
     state: 'disarmed',
@@ -95,8 +95,8 @@ it('keeps the state until ten minutes after the poll', async ({
   panel,
 }) => {
   environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-  await environment.advanceTime(HOUR_SEC);
-  await environment.advanceTime(10 * MINUTE_SEC - 1);
+  await environment.advanceTime(SECONDS_PER_HOUR);
+  await environment.advanceTime(10 * SECONDS_PER_MINUTE - 1);
 
   expect(await owner.getPanel(panel)).toMatchObject({ state: 'disarmed' });
 });
@@ -105,7 +105,7 @@ it.for(['silent', 'refuse'])(
   'sets unknown and pushes offline with the relay mode %s',
   async (relayMode, { environment, owner, panel }) => {
     const socket = await owner.connectSocket();
-    await missPoll(environment, relayMode);
+    await timeOutPoll(environment, relayMode);
 
     expect(await owner.getPanel(panel)).toMatchObject({ state: 'unknown' });
     expect(socket.getPayloads('notification')).toMatchObject([
@@ -117,14 +117,14 @@ it.for(['silent', 'refuse'])(
 describe('an unknown panel', () => {
   it.beforeEach(async ({ environment, panel }) => {
     panel.device.useKeypad('arm', PASSWORD);
-    await missPoll(environment);
+    await timeOutPoll(environment);
   });
 
   it('gets no second offline event while it stays silent', async ({
     environment,
     owner,
   }) => {
-    await missPoll(environment);
+    await timeOutPoll(environment);
 
     expect(await owner.listEvents('type=offline')).toHaveLength(1);
   });
@@ -134,7 +134,7 @@ describe('an unknown panel', () => {
     owner,
     panel,
   }) => {
-    await missPoll(environment, 'ack');
+    await timeOutPoll(environment, 'ack');
 
     expect(await owner.getPanel(panel)).toMatchObject({ state: 'armed' });
   });
@@ -213,9 +213,9 @@ describe('a refresh', () => {
   }) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
     await owner.call('POST /status-polls', {});
-    await environment.advanceTime(9 * MINUTE_SEC);
+    await environment.advanceTime(9 * SECONDS_PER_MINUTE);
     await owner.call('POST /status-polls', {});
-    await environment.advanceTime(MINUTE_SEC);
+    await environment.advanceTime(SECONDS_PER_MINUTE);
 
     expect(await owner.getPanel(panel)).toMatchObject({ state: 'unknown' });
   });

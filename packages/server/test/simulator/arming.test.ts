@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { password, TestPanel } from './test-panel.js';
+import { password, PanelHarness } from './panel-harness.js';
 
 describe('arming', () => {
   it('acknowledges ARM with the end of the exit delay', () => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     const commandId = panel.sendCommand({ type: 'arm', password });
     expect(panel.getReports()).toMatchObject([
       {
@@ -18,7 +18,7 @@ describe('arming', () => {
   });
 
   it('credits the armed event to the command that started the exit delay', () => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     const commandId = panel.sendCommand({ type: 'arm', password });
     panel.advanceTime(3600);
     expect(panel.getEvents()[1]).toMatchObject({
@@ -30,7 +30,7 @@ describe('arming', () => {
   });
 
   it('arms at once when the exit delay is 0', () => {
-    const panel = TestPanel.createPaired({ settings: { exitDelaySec: 0 } });
+    const panel = PanelHarness.createPaired({ settings: { exitDelaySec: 0 } });
     panel.sendCommand({ type: 'arm', password });
     expect(panel.getReports()).toMatchObject([
       { event: { type: 'armed' }, snapshot: { state: 'armed' } },
@@ -38,7 +38,7 @@ describe('arming', () => {
   });
 
   it('stays disarmed after a disarm during the exit delay', () => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     panel.sendCommand({ type: 'arm', password });
     panel.sendCommand({ type: 'disarm', password });
     panel.advanceTime(60);
@@ -46,7 +46,7 @@ describe('arming', () => {
   });
 
   it('acknowledges ARM during an alarm without ending the alarm', () => {
-    const panel = TestPanel.createArmed();
+    const panel = PanelHarness.createArmed();
     panel.device.tripTamperSwitch();
     panel.sendCommand({ type: 'arm', password });
     expect(panel.getReports()[1]).toMatchObject({
@@ -59,13 +59,13 @@ describe('arming', () => {
 
 describe('sensors', () => {
   it('ignores a trip while disarmed', () => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     panel.device.tripSensor(3);
     expect(panel.sentTexts).toEqual([]);
   });
 
   it('raises the alarm for the tripped zone when the entry delay ends', () => {
-    const panel = TestPanel.createArmed();
+    const panel = PanelHarness.createArmed();
     panel.device.tripSensor(3);
     panel.advanceTime(15);
     expect(panel.getReports()).toMatchObject([
@@ -78,7 +78,7 @@ describe('sensors', () => {
   });
 
   it('raises no alarm after an RFID disarm during the entry delay', () => {
-    const panel = TestPanel.createArmed();
+    const panel = PanelHarness.createArmed();
     panel.device.tripSensor(3);
     panel.device.presentRfidTag();
     panel.advanceTime(60);
@@ -89,7 +89,7 @@ describe('sensors', () => {
   });
 
   it('reports each trip during an alarm as another intrusion', () => {
-    const panel = TestPanel.createArmed({ settings: { entryDelaySec: 0 } });
+    const panel = PanelHarness.createArmed({ settings: { entryDelaySec: 0 } });
     panel.device.tripSensor(3);
     panel.device.tripSensor(4);
     expect(panel.getEvents()).toMatchObject([
@@ -99,7 +99,7 @@ describe('sensors', () => {
   });
 
   it('raises the alarm on tamper while disarmed', () => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     panel.device.tripTamperSwitch();
     expect(panel.getReports()).toMatchObject([
       { event: { type: 'tamper' }, snapshot: { state: 'alarm' } },
@@ -109,7 +109,9 @@ describe('sensors', () => {
   it.each(['tripSensor', 'tripTamperSwitch'] as const)(
     'sends the report of %s three times, 20 s apart',
     method => {
-      const panel = TestPanel.createArmed({ settings: { entryDelaySec: 0 } });
+      const panel = PanelHarness.createArmed({
+        settings: { entryDelaySec: 0 },
+      });
       panel.device[method](3);
       const textCounts = [19, 1, 19, 1, 600].map(seconds => {
         panel.advanceTime(seconds);
@@ -126,7 +128,7 @@ describe('keypad, calls and texts', () => {
   const otherNumber = '+447700900002';
 
   function createPanel() {
-    return TestPanel.createArmed({
+    return PanelHarness.createArmed({
       numbers: [{ kind: 'sms', slot: 1, number }],
     });
   }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DEFAULT_MASTER_CODE } from '../../dev/simulator/index.js';
 import type { ScheduleEntry, StoredNumber } from '../../src/protocol/index.js';
-import { createKey, password, TestPanel } from './test-panel.js';
+import { createPairingKey, password, PanelHarness } from './panel-harness.js';
 
 const settings = {
   exitDelaySec: 5,
@@ -17,7 +17,7 @@ const schedules: ScheduleEntry[] = [
 ];
 
 it('runs a command id once', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   const disarm = panel.createCommand({ type: 'disarm', password });
   panel.device.receiveText(disarm);
   panel.sendCommand({ type: 'arm', password });
@@ -26,7 +26,7 @@ it('runs a command id once', () => {
 });
 
 it('refuses an expired disarm and stays armed', () => {
-  const panel = TestPanel.createArmed();
+  const panel = PanelHarness.createArmed();
   const disarm = panel.createCommand({ type: 'disarm', password });
   panel.advanceTime(60);
   panel.device.receiveText(disarm);
@@ -36,7 +36,7 @@ it('refuses an expired disarm and stays armed', () => {
 });
 
 it('refuses the previous password after a password change', () => {
-  const panel = TestPanel.createArmed();
+  const panel = PanelHarness.createArmed();
   panel.device.changePassword(DEFAULT_MASTER_CODE, '4321');
   panel.sendCommand({ type: 'disarm', password });
   expect(panel.getReports()).toMatchObject([
@@ -45,8 +45,8 @@ it('refuses the previous password after a password change', () => {
 });
 
 it('does not answer a command with a bad signature', () => {
-  const panel = TestPanel.createArmed();
-  panel.sendCommand({ type: 'disarm', password }, createKey());
+  const panel = PanelHarness.createArmed();
+  panel.sendCommand({ type: 'disarm', password }, createPairingKey());
   expect(panel.sentTexts).toEqual([]);
 });
 
@@ -55,7 +55,7 @@ it.each([
   { type: 'numbers', numbers },
   { type: 'schedules', schedules },
 ] as const)('echoes the stored $type in its acknowledgement', instruction => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   const commandId = panel.sendCommand({ ...instruction, password });
   const { type: _type, ...section } = instruction;
   expect(panel.getReports()).toMatchObject([
@@ -64,7 +64,7 @@ it.each([
 });
 
 it('reports the configuration that it held before pairing', () => {
-  const panel = TestPanel.createPaired({ numbers, schedules });
+  const panel = PanelHarness.createPaired({ numbers, schedules });
   panel.sendCommand({ type: 'status', includeConfiguration: true });
   expect(panel.getReports()).toMatchObject([
     { settings: { exitDelaySec: 30 }, numbers, schedules },
@@ -72,7 +72,7 @@ it('reports the configuration that it held before pairing', () => {
 });
 
 it('answers RESEND with the original text and no reply', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.useKeypad('arm', password);
   panel.advanceTime(5);
   panel.sendCommand({ type: 'resend', sequences: [3] });
@@ -80,7 +80,7 @@ it('answers RESEND with the original text and no reply', () => {
 });
 
 it('retains only the last 20 reports', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   for (let count = 0; count < 20; count++)
     panel.sendCommand({ type: 'status', includeConfiguration: false });
   panel.sentTexts = [];

@@ -4,20 +4,17 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { parseDevConfig } from '../../dev/config.js';
 import { createConsole } from '../../dev/console/console.js';
 import { createDatabaseIfMissing } from '../../dev/database.js';
-import type { DevEnvironment } from '../../dev/environment.js';
+import {
+  createDevEnvironment,
+  type DevEnvironment,
+} from '../../dev/environment.js';
 import {
   DEMO_OWNER,
   HOME_PANEL,
   UNPAIRED_PANEL,
 } from '../../dev/seed/demo-data.js';
 import { seedDemoData } from '../../dev/seed/seed.js';
-import {
-  OffsetClock,
-  Simulator,
-  SmtpInbox,
-} from '../../dev/simulator/index.js';
-import { SimulationDriver } from '../../dev/simulator/simulation-driver.js';
-import { createApplication } from '../../src/application.js';
+import { SmtpInbox } from '../../dev/simulator/index.js';
 import { findFreePort } from '../support/child-process.js';
 import { createTestDatabase, type TestDatabase } from '../support/database.js';
 
@@ -48,17 +45,8 @@ function postToConsole(url: string, payload: object) {
 beforeAll(async () => {
   database = await createTestDatabase();
   const inbox = await SmtpInbox.start();
-  const clock = new OffsetClock();
-  const simulator = new Simulator(clock);
   const config = parseDevConfig({ DATABASE_URL: database.url }, inbox.url);
-  const application = await createApplication({
-    config,
-    clock,
-    relay: simulator.relay,
-  });
-  await application.init();
-  const driver = new SimulationDriver(application, simulator, clock);
-  environment = { application, clock, simulator, inbox, driver };
+  environment = await createDevEnvironment(config, inbox);
   devConsole = createConsole(environment);
   await seedDemoData(environment);
 

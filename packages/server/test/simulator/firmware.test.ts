@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 import { FACTORY_FIRMWARE_VERSION } from '../../dev/simulator/index.js';
-import { password, TestPanel } from './test-panel.js';
+import { password, PanelHarness } from './panel-harness.js';
 
 const UPGRADE = { type: 'firmware', password, version: '2.0.0' } as const;
 
 it('reports each status of an upgrade in one sequence', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.sendCommand(UPGRADE);
   panel.advanceTime(45);
   expect(panel.getReports()).toMatchObject([
@@ -21,7 +21,7 @@ it('reports each status of an upgrade in one sequence', () => {
 });
 
 it('keeps its version when an upgrade fails', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.setUpgradeFailure(true);
   panel.sendCommand(UPGRADE);
   panel.advanceTime(45);
@@ -32,19 +32,19 @@ it('keeps its version when an upgrade fails', () => {
 });
 
 it('fails an upgrade when mains power is lost', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.sendCommand(UPGRADE);
   panel.device.setPowerSource('backup');
   panel.advanceTime(45);
   expect(panel.getReports().at(-1)?.snapshot.firmwareStatus).toBe('failed');
 });
 
-it.each<[string, (panel: TestPanel) => unknown]>([
+it.each<[string, (panel: PanelHarness) => unknown]>([
   ['panelArmed', panel => panel.device.useKeypad('arm', password)],
   ['onBackupPower', panel => panel.device.setPowerSource('backup')],
   ['upgradeInProgress', panel => panel.sendCommand(UPGRADE)],
 ])('refuses an upgrade with %s', (error, preparePanel) => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   preparePanel(panel);
   const commandId = panel.sendCommand(UPGRADE);
   expect(panel.getReports().at(-1)?.reply).toEqual({ commandId, error });

@@ -6,10 +6,10 @@ import {
   type SimulatedPanel,
 } from '../../dev/simulator/index.js';
 import { encodeCommand, type Instruction } from '../../src/protocol/index.js';
-import { createKey, password, SIM_NUMBER } from './test-panel.js';
+import { createPairingKey, password, SIM_NUMBER } from './panel-harness.js';
 
 const clock = new ManualClock(new Date('2027-01-11T12:00:00Z'));
-const key = createKey();
+const key = createPairingKey();
 
 let simulator: Simulator;
 let panel: SimulatedPanel;

@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
 import { DEFAULT_MASTER_CODE } from '../../dev/simulator/index.js';
-import { createKey, password, TestPanel } from './test-panel.js';
+import { createPairingKey, password, PanelHarness } from './panel-harness.js';
 
 const PAIR = { type: 'pair', password, timezone: 'Europe/Amsterdam' } as const;
 const STATUS = { type: 'status', includeConfiguration: false } as const;
-const newKey = createKey();
+const newKey = createPairingKey();
 
 it('acknowledges PAIR with report 1 and its settings', () => {
-  const panel = new TestPanel();
+  const panel = new PanelHarness();
   const commandId = panel.sendCommand(PAIR);
   expect(panel.getReports()).toMatchObject([
     {
@@ -19,7 +19,7 @@ it('acknowledges PAIR with report 1 and its settings', () => {
 });
 
 it('reports to the sender of PAIR', () => {
-  const panel = new TestPanel();
+  const panel = new PanelHarness();
   panel.device.receiveText({
     ...panel.createCommand(PAIR),
     from: '+447700900777',
@@ -32,7 +32,7 @@ it('reports to the sender of PAIR', () => {
 });
 
 it('refuses PAIR with a password that lacks the leading zero', () => {
-  const panel = new TestPanel({ password: '08888' });
+  const panel = new PanelHarness({ password: '08888' });
   const commandId = panel.sendCommand({ ...PAIR, password: '8888' });
   expect(panel.getMessages()).toEqual([
     { kind: 'pairingRefusal', commandId, error: 'wrongPassword' },
@@ -40,7 +40,7 @@ it('refuses PAIR with a password that lacks the leading zero', () => {
 });
 
 it('accepts another PAIR while its key is provisional', () => {
-  const panel = new TestPanel();
+  const panel = new PanelHarness();
   panel.sendCommand(PAIR);
   panel.sendCommand(PAIR, newKey);
   expect(panel.getReports(newKey)).toMatchObject([
@@ -51,7 +51,7 @@ it('accepts another PAIR while its key is provisional', () => {
 it.each([password, '9999'])(
   'refuses PAIR with password %s outside pairing mode once paired',
   offeredPassword => {
-    const panel = TestPanel.createPaired();
+    const panel = PanelHarness.createPaired();
     panel.sendCommand({ ...PAIR, password: offeredPassword }, newKey);
     expect(panel.getMessages(newKey)).toMatchObject([
       { error: 'notInPairingMode' },
@@ -60,13 +60,13 @@ it.each([password, '9999'])(
 );
 
 it('does not start pairing mode with the panel password', () => {
-  expect(TestPanel.createPaired().device.startPairingMode(password)).toBe(
+  expect(PanelHarness.createPaired().device.startPairingMode(password)).toBe(
     false
   );
 });
 
 it('ends pairing mode after 5 minutes', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.startPairingMode(DEFAULT_MASTER_CODE);
   panel.advanceTime(300);
   panel.sendCommand(PAIR, newKey);
@@ -76,7 +76,7 @@ it('ends pairing mode after 5 minutes', () => {
 });
 
 it('reports under both keys until the new key is confirmed', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.startPairingMode(DEFAULT_MASTER_CODE);
   panel.sendCommand(PAIR, newKey);
   panel.device.tripTamperSwitch();
@@ -90,7 +90,7 @@ it('reports under both keys until the new key is confirmed', () => {
 });
 
 it('ignores the old key once the new key is confirmed', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.startPairingMode(DEFAULT_MASTER_CODE);
   panel.sendCommand(PAIR, newKey);
   panel.sendCommand(STATUS, newKey);
@@ -99,7 +99,7 @@ it('ignores the old key once the new key is confirmed', () => {
 });
 
 it('ends pairing mode when the new key is confirmed', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.startPairingMode(DEFAULT_MASTER_CODE);
   panel.sendCommand(PAIR, newKey);
   panel.sendCommand(STATUS, newKey);
@@ -108,14 +108,14 @@ it('ends pairing mode when the new key is confirmed', () => {
 });
 
 it('sends nothing after UNPAIR', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.sendCommand({ type: 'unpair' });
   panel.device.tripTamperSwitch();
   expect(panel.sentTexts).toEqual([]);
 });
 
 it('erases the pairing and the configuration in a factory reset', () => {
-  const panel = TestPanel.createPaired({
+  const panel = PanelHarness.createPaired({
     numbers: [{ kind: 'sms', slot: 1, number: '+447700900001' }],
   });
   panel.device.resetToFactory(DEFAULT_MASTER_CODE);
@@ -123,7 +123,7 @@ it('erases the pairing and the configuration in a factory reset', () => {
 });
 
 it('keeps the pairing, the sequence and a running delay across a restart', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.sendCommand({ type: 'arm', password });
   panel.advanceTime(10);
   panel.restartFromJson();

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { password, TestPanel } from './test-panel.js';
+import { password, PanelHarness } from './panel-harness.js';
 
 const BACKUP_SEC = 600 * 60;
 
 it('reports a power loss with 600 minutes left', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.setPowerSource('backup');
   expect(panel.getReports()).toMatchObject([
     {
@@ -15,7 +15,7 @@ it('reports a power loss with 600 minutes left', () => {
 });
 
 it('reports every 30 minutes on backup power', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.setPowerSource('backup');
   panel.advanceTime(100 * 60);
   expect(
@@ -24,7 +24,7 @@ it('reports every 30 minutes on backup power', () => {
 });
 
 it('reports lowBackup once, with 60 minutes left', () => {
-  const panel = TestPanel.createPaired();
+  const panel = PanelHarness.createPaired();
   panel.device.setPowerSource('backup');
   panel.advanceTime(2 * BACKUP_SEC);
   expect(
@@ -33,7 +33,7 @@ it('reports lowBackup once, with 60 minutes left', () => {
 });
 
 it('sends nothing while the battery is empty', () => {
-  const panel = TestPanel.createArmed();
+  const panel = PanelHarness.createArmed();
   panel.device.setPowerSource('backup');
   panel.advanceTime(BACKUP_SEC);
   panel.sentTexts = [];
@@ -44,7 +44,7 @@ it('sends nothing while the battery is empty', () => {
 });
 
 it('restarts armed with the next sequence number after an empty battery', () => {
-  const panel = TestPanel.createArmed();
+  const panel = PanelHarness.createArmed();
   panel.device.setPowerSource('backup');
   panel.advanceTime(2 * BACKUP_SEC);
   const lastSequence = panel.getReports().at(-1)!.sequence;
@@ -57,7 +57,7 @@ it('restarts armed with the next sequence number after an empty battery', () => 
 });
 
 it('raises the alarm at restart when the battery emptied during the entry delay', () => {
-  const panel = TestPanel.createArmed();
+  const panel = PanelHarness.createArmed();
   panel.device.setPowerSource('backup');
   panel.advanceTime(BACKUP_SEC - 5);
   panel.device.tripSensor(3);

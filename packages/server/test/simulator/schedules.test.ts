@@ -1,7 +1,7 @@
 // The panels here are in Europe/Berlin.
 import { expect, it } from 'vitest';
 import type { ScheduleEntry } from '../../src/protocol/index.js';
-import { TestPanel } from './test-panel.js';
+import { PanelHarness } from './panel-harness.js';
 
 const HOUR_SEC = 3600;
 const SUNDAY_ENTRY: ScheduleEntry = {
@@ -17,7 +17,7 @@ function collectArmTimes(
   entry: ScheduleEntry,
   hourCount: number
 ) {
-  const panel = TestPanel.createPaired({
+  const panel = PanelHarness.createPaired({
     startTime,
     schedules: [entry],
     settings: { exitDelaySec: 0 },
@@ -58,7 +58,7 @@ it('runs a repeated 02:30 once on 2027-10-31', () => {
 });
 
 it('runs two skipped entries in the order of their local times', () => {
-  const panel = TestPanel.createPaired({
+  const panel = PanelHarness.createPaired({
     startTime: '2027-03-27T22:00:00Z',
     schedules: [
       { ...SUNDAY_ENTRY, time: '02:45', action: 'disarm' },
@@ -73,7 +73,7 @@ it('runs two skipped entries in the order of their local times', () => {
 });
 
 it('runs every occurrence within one long clock advance', () => {
-  const panel = TestPanel.createPaired({
+  const panel = PanelHarness.createPaired({
     settings: { exitDelaySec: 0 },
     schedules: [SUNDAY_ENTRY, { ...SUNDAY_ENTRY, days: [1], action: 'disarm' }],
   });

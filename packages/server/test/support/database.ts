@@ -1,15 +1,15 @@
 // Throwaway databases on the PostgreSQL server that DATABASE_URL names.
 import { createHash, randomBytes } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import pg from 'pg';
+import type pg from 'pg';
+import { DEFAULT_DATABASE_URL } from '../../dev/config.js';
+import { runWithClient } from '../../src/database/client.js';
 import {
   migrateDatabase,
   MIGRATIONS_DIRECTORY,
 } from '../../src/database/migrate.js';
 
-const SERVER_URL =
-  process.env.DATABASE_URL ??
-  'postgres://postgres:postgres@localhost:5432/wardline_dev';
+const SERVER_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 const TEMPLATE_PREFIX = 'wardline_template_';
 
 export interface TestDatabase {
@@ -29,17 +29,14 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function withClient<Result>(
+function runOnDatabase<Result>(
   databaseName: string,
-  callback: (client: pg.Client) => Promise<Result>
+  work: (client: pg.Client) => Promise<Result>
 ): Promise<Result> {
-  const client = new pg.Client(getDatabaseUrl(databaseName));
-  await client.connect();
-  try {
-    return await callback(client);
-  } finally {
-    await client.end();
-  }
+  return runWithClient(
+    { connectionString: getDatabaseUrl(databaseName) },
+    work
+  );
 }
 
 async function cloneDatabase(
@@ -54,13 +51,13 @@ async function cloneDatabase(
       statement: string,
       values?: unknown[]
     ) => {
-      const { rows } = await withClient(name, connection =>
+      const { rows } = await runOnDatabase(name, connection =>
         connection.query<Row>(statement, values)
       );
       return rows;
     },
     drop: async () => {
-      await withClient('postgres', connection =>
+      await runOnDatabase('postgres', connection =>
         connection.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`)
       );
     },
@@ -97,7 +94,7 @@ async function ensureTemplate(client: pg.Client): Promise<string> {
 
 /** Creates a migrated database by cloning a template. */
 export function createTestDatabase(): Promise<TestDatabase> {
-  return withClient('postgres', async client => {
+  return runOnDatabase('postgres', async client => {
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [
       TEMPLATE_PREFIX,
     ]);
@@ -107,5 +104,7 @@ export function createTestDatabase(): Promise<TestDatabase> {
 
 /** Creates a database without any table. */
 export function createEmptyDatabase(): Promise<TestDatabase> {
-  return withClient('postgres', client => cloneDatabase(client, 'template0'));
+  return runOnDatabase('postgres', client =>
+    cloneDatabase(client, 'template0')
+  );
 }

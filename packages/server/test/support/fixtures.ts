@@ -6,12 +6,13 @@ import { createTestDatabase, type TestDatabase } from './database.js';
 import { TestEnvironment } from './test-environment.js';
 import { TestPhone, type TestPanel } from './test-phone.js';
 
+export {
+  SECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+} from '../../src/clock/clock.js';
 export * from './test-environment.js';
 export * from './test-phone.js';
-
-export const MINUTE_SEC = 60;
-export const HOUR_SEC = 60 * MINUTE_SEC;
-export const DAY_SEC = 24 * HOUR_SEC;
 
 interface Fixtures {
   database: TestDatabase;

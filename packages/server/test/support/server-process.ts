@@ -1,5 +1,6 @@
 // Runs the production build in dist/ as a child process. `npm run build` comes
 // first, and the working directory is packages/server.
+import { RELAY_NUMBER } from '../../dev/simulator/index.js';
 import type { Environment } from '../../src/config/config.js';
 import {
   findFreePort,
@@ -7,7 +8,6 @@ import {
   type RunningProcess,
 } from './child-process.js';
 
-export const RELAY_NUMBER = '+31600000000';
 export const KANNEL_PASSWORD = 'test-sendsms-password';
 export const WEBHOOK_SECRET = 'test-webhook-secret-0123456789abcdef';
 
@@ -42,15 +42,25 @@ export function startEntryPoint(
   return startProcess(process.execPath, [`dist/${entryPoint}.js`], environment);
 }
 
-/** Resolves when GET /health succeeds. `overrides` must hold DATABASE_URL. */
+/** Runs Node with `nodeArguments`, and resolves when GET /health succeeds. */
+export async function startServerProcess(
+  nodeArguments: string[],
+  environment: Environment
+): Promise<ServerProcess> {
+  const url = `http://127.0.0.1:${environment.PORT}`;
+  const server = startProcess(process.execPath, nodeArguments, environment);
+  await server.waitUntilReady(async () => (await fetch(`${url}/health`)).ok);
+  return { ...server, url, environment };
+}
+
+/** Starts the production server. `overrides` must hold DATABASE_URL. */
 export async function startServer(
   overrides: Environment
 ): Promise<ServerProcess> {
-  const environment = await createEnvironment(overrides);
-  const url = `http://127.0.0.1:${environment.PORT}`;
-  const server = startEntryPoint('main', environment);
-  await server.waitUntilReady(async () => (await fetch(`${url}/health`)).ok);
-  return { ...server, url, environment };
+  return startServerProcess(
+    ['dist/main.js'],
+    await createEnvironment(overrides)
+  );
 }
 
 /** Posts a panel's text to the webhook, as Kannel does. */

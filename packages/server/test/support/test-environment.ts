@@ -184,7 +184,7 @@ export class TestEnvironment {
     await server.get(Database).runTransaction(async transaction => {
       server
         .get(Publisher)
-        .publish(transaction, rooms, 'panel.removed', { panelId: marker });
+        .publishEvent(transaction, rooms, 'panel.removed', { panelId: marker });
     });
     await Promise.all(arrivals);
   }

@@ -17,7 +17,7 @@ function setArmState(state: PanelState, armState: ReportedState): void {
   state.delay = null;
 }
 
-function arm(state: PanelState, origin: Origin): PanelEvent | null {
+function armPanel(state: PanelState, origin: Origin): PanelEvent | null {
   if (state.armState !== 'disarmed') return null;
   const event = createEvent('armed', origin);
   const { exitDelaySec } = state.settings;
@@ -30,7 +30,7 @@ function arm(state: PanelState, origin: Origin): PanelEvent | null {
   return createEvent('exitStarted', origin);
 }
 
-function disarm(state: PanelState, origin: Origin): PanelEvent | null {
+function disarmPanel(state: PanelState, origin: Origin): PanelEvent | null {
   if (state.armState === 'disarmed') return null;
   setArmState(state, 'disarmed');
   return createEvent('disarmed', origin);
@@ -41,7 +41,9 @@ export function applyArmAction(
   action: ArmAction,
   origin: Origin
 ): PanelEvent | null {
-  return action === 'arm' ? arm(state, origin) : disarm(state, origin);
+  return action === 'arm'
+    ? armPanel(state, origin)
+    : disarmPanel(state, origin);
 }
 
 /** During an alarm, each further trip is another intrusion. */

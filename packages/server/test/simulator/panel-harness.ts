@@ -21,12 +21,12 @@ export const password = '0888';
 
 type Options = Partial<PanelOptions> & { startTime?: string };
 
-export function createKey() {
+export function createPairingKey() {
   return randomBytes(PAIRING_KEY_BYTES).toString('base64url');
 }
 
-export class TestPanel {
-  readonly key = createKey();
+export class PanelHarness {
+  readonly key = createPairingKey();
   readonly clock: ManualClock;
   device: SimulatedPanel;
   sentTexts: TextMessage[] = [];
@@ -46,7 +46,7 @@ export class TestPanel {
 
   /** Returns a panel that has sent reports 1 and 2, with `sentTexts` cleared. */
   static createPaired(options: Options = {}) {
-    const panel = new TestPanel(options);
+    const panel = new PanelHarness(options);
     panel.sendCommand({ type: 'pair', password, timezone: 'Europe/Berlin' });
     panel.sendCommand({ type: 'status', includeConfiguration: false });
     panel.sentTexts = [];
@@ -54,7 +54,7 @@ export class TestPanel {
   }
 
   static createArmed(options: Options = {}) {
-    const panel = TestPanel.createPaired(options);
+    const panel = PanelHarness.createPaired(options);
     panel.device.useKeypad('arm', password);
     panel.advanceTime(30);
     panel.sentTexts = [];
