@@ -1,12 +1,17 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatTimestamp } from '../formatting/time';
 import { useConnection } from '../hooks/useConnection';
 import { Banner } from './Banner';
-import { OfflineNotice } from './OfflineNotice';
 
 /** A refetch that ends sooner shows no notice, so the layout does not jump. */
 export const UPDATING_NOTICE_DELAY_MS = 1_000;
+
+function formatLastUpdate(updatedAt: number): string {
+  return `Last updated ${formatTimestamp(updatedAt, Date.now())}.`;
+}
 
 function UpdatingNotice({
   updatedAt,
@@ -26,7 +31,7 @@ function UpdatingNotice({
     <Banner
       tone="neutral"
       icon={RefreshCw}
-      message={`Updating… Last updated ${formatTimestamp(updatedAt, Date.now())}.`}
+      message={`Updating… ${formatLastUpdate(updatedAt)}`}
     />
   ) : null;
 }
@@ -37,9 +42,15 @@ export function ConnectionNotice(): ReactElement | null {
   if (lastUpdatedAt === null) {
     return null;
   }
-  return isOffline ? (
-    <OfflineNotice updatedAt={lastUpdatedAt} isPhoneOffline={!isOnline} />
-  ) : (
-    <UpdatingNotice updatedAt={lastUpdatedAt} />
+  if (!isOffline) {
+    return <UpdatingNotice updatedAt={lastUpdatedAt} />;
+  }
+  const cause = isOnline ? 'Can’t reach Wardline.' : 'You’re offline.';
+  return (
+    <Banner
+      tone="neutral"
+      icon={isOnline ? CloudOff : WifiOff}
+      message={`${cause} ${formatLastUpdate(lastUpdatedAt)}`}
+    />
   );
 }

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { usePanel } from '../hooks/usePanels';
 import type { RootNavigation } from '../navigation/types';
 import { useScreenExit } from '../navigation/useScreenExit';
-import { ERROR_MESSAGES, getErrorMessage } from '../services/errors';
+import { ERROR_MESSAGES } from '../services/errors';
 import type { Panel } from '../services/types';
 import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { Screen } from './Screen';
-import { ListSkeleton } from './Skeleton';
 
 interface Props {
   panelId: string;
@@ -40,15 +39,10 @@ export function OwnerGate({ panelId, children }: Props): ReactElement {
   }
   return (
     <Screen>
-      {error ? (
-        <ErrorState
-          title="Couldn’t load this panel"
-          message={getErrorMessage(error)}
-          onRetry={() => void refetch()}
-        />
-      ) : (
-        <ListSkeleton />
-      )}
+      <QueryPlaceholder
+        query={{ error, refetch }}
+        errorTitle="Couldn’t load this panel"
+      />
     </Screen>
   );
 }

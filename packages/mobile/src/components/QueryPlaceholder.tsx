@@ -1,27 +1,39 @@
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../services/errors';
 import { ErrorState } from './ErrorState';
+import { RetryBanner } from './RetryBanner';
 import { ListSkeleton } from './Skeleton';
 
+export interface PlaceholderQuery {
+  error: Error | null;
+  refetch: () => unknown;
+}
+
 interface Props {
-  query: { error: Error | null; refetch: () => unknown };
+  query: PlaceholderQuery;
   errorTitle: string;
-  rowCount: number;
+  rowCount?: number;
+  /** Shows the error as a banner, for a query that fills part of a screen. */
+  isInline?: boolean;
 }
 
 /** The error or loading state of a query that has no data yet. */
 export function QueryPlaceholder({
-  query,
+  query: { error, refetch },
   errorTitle,
   rowCount,
+  isInline = false,
 }: Props): ReactElement {
-  return query.error ? (
+  if (error === null) {
+    return <ListSkeleton rowCount={rowCount} />;
+  }
+  return isInline ? (
+    <RetryBanner title={errorTitle} error={error} onRetry={refetch} />
+  ) : (
     <ErrorState
       title={errorTitle}
-      message={getErrorMessage(query.error)}
-      onRetry={query.refetch}
+      message={getErrorMessage(error)}
+      onRetry={refetch}
     />
-  ) : (
-    <ListSkeleton rowCount={rowCount} />
   );
 }

@@ -7,14 +7,15 @@ import { useContext } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useTheme } from '../theme';
+import type { PullToRefresh } from '../hooks/usePullToRefresh';
+import { spacing } from '../theme';
+import { useRefreshControl } from './useRefreshControl';
 
 const MAX_CONTENT_WIDTH = 640;
 
@@ -52,35 +53,24 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-interface Props extends PropsWithChildren {
+interface Props extends PropsWithChildren, Partial<PullToRefresh> {
   /** Follows the content, at the bottom of the screen when space is left. */
   footer?: ReactNode;
-  isRefreshing?: boolean;
-  onRefresh?: () => void;
 }
 
 export function Screen({
   children,
   footer,
-  isRefreshing = false,
-  onRefresh,
+  ...refreshProps
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(refreshProps);
   const contentStyle = useScreenContentStyle();
   return (
     <ScreenFrame>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.stack]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={onRefresh}
-              tintColor={colors.secondaryText}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}

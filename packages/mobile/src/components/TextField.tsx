@@ -15,7 +15,10 @@ export function FieldLabel({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-interface Props<Values extends FieldValues, Output> extends Omit<
+export interface TextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends Omit<
   TextInputProps,
   'value' | 'onChangeText' | 'onFocus' | 'onBlur'
 > {
@@ -35,7 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
   isErrorHidden = false,
   style,
   ...inputProps
-}: Props<Values, Output>): ReactElement {
+}: TextFieldProps<Values, Output>): ReactElement {
   const { colors, tones, isDark } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);

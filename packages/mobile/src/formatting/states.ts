@@ -31,5 +31,3 @@ export const SITE_TYPES = {
   shop: { value: 'shop', label: 'Shop', icon: Store },
   office: { value: 'office', label: 'Office', icon: Building },
 } as const satisfies Record<Panel['siteType'], unknown>;
-
-export const SITE_TYPE_OPTIONS = Object.values(SITE_TYPES);

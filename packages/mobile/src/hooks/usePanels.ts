@@ -11,6 +11,7 @@ import { leavePanel } from '../services/members';
 import { deletePanel, saveZones } from '../services/panels';
 import type { Panel, Zone } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
+import type { PullToRefresh } from './usePullToRefresh';
 
 export { needsAttention } from '../cache/panelCache';
 
@@ -29,10 +30,7 @@ export function usePanel(panelId: string): UseQueryResult<Panel | null> {
 }
 
 /** Pull-to-refresh: refetches, and asks one or all panels for their status. */
-export function useRefreshPanels(panelId?: string): {
-  refresh: () => void;
-  isRefreshing: boolean;
-} {
+export function useRefreshPanels(panelId?: string): PullToRefresh {
   const { api, queryClient } = useSessionScope();
   const { mutate, isPending } = useMutation({
     mutationFn: () =>
@@ -41,7 +39,7 @@ export function useRefreshPanels(panelId?: string): {
         refreshQueries(queryClient),
       ]),
   });
-  return { refresh: () => mutate(), isRefreshing: isPending };
+  return { onRefresh: () => mutate(), isRefreshing: isPending };
 }
 
 export function useDeletePanel(

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 
-/** Unlike a query's isRefetching, stays false during background refetches. */
-export function usePullToRefresh(refetch: () => Promise<unknown>): {
+export interface PullToRefresh {
   isRefreshing: boolean;
   onRefresh: () => void;
-} {
+}
+
+/** Unlike a query's isRefetching, stays false during background refetches. */
+export function usePullToRefresh(
+  refetch: () => Promise<unknown>
+): PullToRefresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
   return {
     isRefreshing,

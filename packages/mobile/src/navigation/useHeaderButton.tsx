@@ -8,7 +8,7 @@ export function useHeaderButton({
   onPress,
   isDisabled,
   isLoading,
-}: ComponentProps<typeof HeaderButton>): void {
+}: Omit<ComponentProps<typeof HeaderButton>, 'icon'>): void {
   const navigation = useNavigation();
   // Keeps the header from rendering again with each keystroke.
   const latestOnPress = useRef(onPress);

@@ -1,6 +1,6 @@
 // Keeps the process, and so the socket, alive in a foreground service.
 
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '../foreground';
 import { getAlarmDeliveryModule } from '../specs/NativeAlarmDelivery';
 import type { ConnectionStatus } from '../types';
 import type { NotificationPresenter } from './NotificationPresenter';
@@ -29,11 +29,7 @@ export class AndroidPushService extends SocketPushService {
     this.onServerEvent('session.revoked', () => void this.updateService());
     // Android hides a notification posted before the permission was granted,
     // and may refuse to start the service while the app is in the background.
-    AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        void this.updateService();
-      }
-    });
+    subscribeToForeground(() => void this.updateService());
   }
 
   override async register(token: string): Promise<void> {

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   FieldError,
-  ListSkeleton,
   Note,
-  RetryBanner,
+  QueryPlaceholder,
   Sheet,
   Text,
 } from '../../components';
@@ -66,15 +65,16 @@ export function DeleteAccountSheet({
       title="Delete your account?"
       message="You are signed out on every phone and lose access to all your panels. Your name is removed from their history. This cannot be undone."
     >
-      {data && <DeletedPanels panels={data} />}
-      {!data && error && (
-        <RetryBanner
-          title="Couldn’t check which panels would be deleted"
-          error={error}
-          onRetry={refetch}
+      {data ? (
+        <DeletedPanels panels={data} />
+      ) : (
+        <QueryPlaceholder
+          query={{ error, refetch }}
+          errorTitle="Couldn’t check which panels would be deleted"
+          rowCount={2}
+          isInline
         />
       )}
-      {!data && !error && <ListSkeleton rowCount={2} />}
       <FieldError message={deletion.error && getErrorMessage(deletion.error)} />
       <Button
         label="Delete account"

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Avatar,
-  Card,
-  ListSkeleton,
-  RetryBanner,
-  Text,
-} from '../../components';
+import { Avatar, Card, QueryPlaceholder, Text } from '../../components';
 import type { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 
@@ -18,14 +12,13 @@ export function IdentityCard({
   account: { data: user, error, refetch },
 }: Props): ReactElement {
   if (user === undefined) {
-    return error ? (
-      <RetryBanner
-        title="Couldn’t load your account"
-        error={error}
-        onRetry={refetch}
+    return (
+      <QueryPlaceholder
+        query={{ error, refetch }}
+        errorTitle="Couldn’t load your account"
+        rowCount={1}
+        isInline
       />
-    ) : (
-      <ListSkeleton rowCount={1} />
     );
   }
   return (

@@ -6,14 +6,17 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { QueryPlaceholder, useScreenContentStyle } from '../../components';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  QueryPlaceholder,
+  useRefreshControl,
+  useScreenContentStyle,
+} from '../../components';
 import { isSameDay } from '../../formatting/time';
 import { useEventHistory } from '../../hooks/useEventHistory';
 import { usePanels } from '../../hooks/usePanels';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { EventFilter, PanelEvent } from '../../services/types';
-import { useTheme } from '../../theme';
 import { EmptyHistory } from './EmptyHistory';
 import { EventDetailSheet } from './EventDetailSheet';
 import { HistoryFooter } from './HistoryFooter';
@@ -39,7 +42,6 @@ export function EventList({
   hasPanelNames,
   onClearFilters,
 }: EventListProps): ReactElement {
-  const { colors } = useTheme();
   const contentStyle = useScreenContentStyle();
   const listRef = useRef<FlatList<PanelEvent>>(null);
   useScrollToTop(listRef);
@@ -51,7 +53,7 @@ export function EventList({
   const history = useEventHistory(filter, scrollToTop);
   const { query } = history;
   const events = query.data ?? [];
-  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(usePullToRefresh(query.refetch));
   const { data: panels } = usePanels();
   const panelsById = useMemo(
     () => new Map(panels?.map(panel => [panel.id, panel])),
@@ -106,13 +108,7 @@ export function EventList({
           contentStyle,
           events.length > 0 && styles.filledContent,
         ]}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.secondaryText}
-          />
-        }
+        refreshControl={refreshControl}
       />
       {openEvent && openPanel && (
         <EventDetailSheet

@@ -1,24 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
   DiscardGuard,
-  FieldLabel,
   Screen,
-  SegmentedControl,
   TextField,
 } from '../../components';
-import { SITE_TYPE_OPTIONS } from '../../formatting/states';
 import { usePairPanel } from '../../hooks/usePairing';
 import type { RootScreenProps } from '../../navigation/types';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { getErrorMessage } from '../../services/errors';
 import { spacing } from '../../theme';
 import { addPanelFormSchema } from '../../validation/schemas';
+import { PanelPasswordField, SimNumberField } from './pairing/PairingFields';
 import { PairingProgress } from './pairing/PairingProgress';
+import { SiteTypeField } from './SiteTypeField';
 
 export function AddPanelScreen({
   navigation,
@@ -81,41 +80,19 @@ export function AddPanelScreen({
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('simNumber')}
         />
-        <View style={styles.siteType}>
-          <FieldLabel>Site type</FieldLabel>
-          <Controller
-            control={control}
-            name="siteType"
-            render={({ field }) => (
-              <SegmentedControl
-                label="Site type"
-                options={SITE_TYPE_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </View>
-        <TextField
+        <SiteTypeField control={control} name="siteType" />
+        <SimNumberField
           control={control}
           name="simNumber"
-          label="SIM number"
           hint="The number of the SIM card in the panel, starting with + and its country code."
-          keyboardType="phone-pad"
-          autoComplete="off"
-          returnKeyType="next"
-          submitBehavior="submit"
+
           onSubmitEditing={() => setFocus('password')}
         />
-        <TextField
+        <PanelPasswordField
           control={control}
           name="password"
-          label="Panel password"
           hint="The 4 to 6 digits that you use on its keypad. Stored only on this phone."
-          secureTextEntry
-          keyboardType="number-pad"
-          autoComplete="off"
-          returnKeyType="done"
+
           onSubmitEditing={() => void submitForm()}
         />
       </View>
@@ -126,5 +103,4 @@ export function AddPanelScreen({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  siteType: { gap: 6, marginBottom: spacing.xs },
 });

@@ -4,15 +4,13 @@ import {
   Button,
   ConnectionNotice,
   EmptyState,
-  ErrorState,
   KeypadHelpNote,
-  ListSkeleton,
+  QueryPlaceholder,
   Screen,
   Skeleton,
 } from '../../components';
 import { usePanel, useRefreshPanels } from '../../hooks/usePanels';
 import type { RootScreenProps } from '../../navigation/types';
-import { getErrorMessage } from '../../services/errors';
 import { AccessLinks } from './home/AccessLinks';
 import { PanelGuidance } from './home/PanelGuidance';
 import { PanelHero } from './home/PanelHero';
@@ -28,7 +26,7 @@ export function PanelHomeScreen({
 }: RootScreenProps<'PanelHome'>): ReactElement {
   const { panelId } = route.params;
   const { data: panel, error, refetch } = usePanel(panelId);
-  const { refresh, isRefreshing } = useRefreshPanels(panelId);
+  const refreshProps = useRefreshPanels(panelId);
   const title = panel?.name;
 
   useLayoutEffect(() => {
@@ -61,25 +59,18 @@ export function PanelHomeScreen({
   if (panel === undefined) {
     return (
       <Screen>
-        {error ? (
-          <ErrorState
-            title="Couldn’t load this panel"
-            message={getErrorMessage(error)}
-            onRetry={() => void refetch()}
-          />
-        ) : (
-          <>
-            <Skeleton height={320} />
-            <ListSkeleton />
-          </>
-        )}
+        {!error && <Skeleton height={320} />}
+        <QueryPlaceholder
+          query={{ error, refetch }}
+          errorTitle="Couldn’t load this panel"
+        />
       </Screen>
     );
   }
 
   return (
     // A notification can switch this route to another panel.
-    <Screen key={panelId} isRefreshing={isRefreshing} onRefresh={refresh}>
+    <Screen key={panelId} {...refreshProps}>
       <ConnectionNotice />
       {panel.powerSource === 'backup' && <PowerCutBanner panel={panel} />}
       <PanelHero panel={panel} />

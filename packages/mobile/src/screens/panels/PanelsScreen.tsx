@@ -1,9 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { ScreenFrame, useScreenContentStyle } from '../../components';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  ScreenFrame,
+  useRefreshControl,
+  useScreenContentStyle,
+} from '../../components';
 import { usePanels, useRefreshPanels } from '../../hooks/usePanels';
 import type { TabScreenProps } from '../../navigation/types';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { BackgroundLimitNote } from './list/BackgroundLimitNote';
 import { PanelCard } from './list/PanelCard';
 import { PanelsHeader } from './list/PanelsHeader';
@@ -12,10 +16,9 @@ import { PanelsPlaceholder } from './list/PanelsPlaceholder';
 export function PanelsScreen({
   navigation,
 }: TabScreenProps<'Panels'>): ReactElement {
-  const { colors } = useTheme();
   const contentStyle = useScreenContentStyle();
   const { data: panels, error, refetch } = usePanels();
-  const { refresh, isRefreshing } = useRefreshPanels();
+  const refreshControl = useRefreshControl(useRefreshPanels());
   const openPanel = useCallback(
     (panelId: string) => navigation.navigate('PanelHome', { panelId }),
     [navigation]
@@ -33,19 +36,12 @@ export function PanelsScreen({
         ListEmptyComponent={
           <PanelsPlaceholder
             isLoaded={panels !== undefined}
-            error={error}
-            onRetry={() => void refetch()}
+            query={{ error, refetch }}
           />
         }
         ListFooterComponent={panels?.length ? <BackgroundLimitNote /> : null}
         contentContainerStyle={[contentStyle, styles.list]}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.secondaryText}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </ScreenFrame>
   );

@@ -1,15 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  Screen,
-} from '../../components';
+import { Button, EmptyState, QueryPlaceholder, Screen } from '../../components';
 import { useRefreshPanels } from '../../hooks/usePanels';
-import { getErrorMessage } from '../../services/errors';
 
 interface Props<Item> {
   panelId: string;
@@ -26,25 +19,14 @@ export function StoredListGate<Item>({
   query: { data, error, refetch },
   children,
 }: Props<Item>): ReactElement {
-  const { refresh, isRefreshing } = useRefreshPanels(panelId);
+  const { onRefresh, isRefreshing } = useRefreshPanels(panelId);
 
   if (data) {
     return children(data);
   }
-  if (error) {
-    return (
-      <Screen>
-        <ErrorState
-          title={`Couldn’t load the ${contents}`}
-          message={getErrorMessage(error)}
-          onRetry={() => void refetch()}
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen>
-      {data === null ? (
+      {data === null && !error ? (
         <EmptyState
           icon={RadioTower}
           title="Reading from the panel…"
@@ -54,11 +36,14 @@ export function StoredListGate<Item>({
             label="Check again"
             variant="secondary"
             isLoading={isRefreshing}
-            onPress={refresh}
+            onPress={onRefresh}
           />
         </EmptyState>
       ) : (
-        <ListSkeleton />
+        <QueryPlaceholder
+          query={{ error, refetch }}
+          errorTitle={`Couldn’t load the ${contents}`}
+        />
       )}
     </Screen>
   );

@@ -5,8 +5,7 @@ import {
   EventRow,
   ListGroup,
   ListRow,
-  ListSkeleton,
-  RetryBanner,
+  QueryPlaceholder,
   SectionHeader,
 } from '../../../components';
 import { DAY_LABEL_INTERVAL_MS } from '../../../formatting/time';
@@ -19,18 +18,17 @@ interface Props {
   panel: Panel;
 }
 
-function EventList({ panel }: Props): ReactElement {
+function RecentEventList({ panel }: Props): ReactElement {
   const { data: events, error, refetch } = useRecentEvents(panel.id);
   const now = useServerTime(DAY_LABEL_INTERVAL_MS);
   if (events === undefined) {
-    return error ? (
-      <RetryBanner
-        title="Couldn’t load the events"
-        error={error}
-        onRetry={refetch}
+    return (
+      <QueryPlaceholder
+        query={{ error, refetch }}
+        errorTitle="Couldn’t load the events"
+        rowCount={3}
+        isInline
       />
-    ) : (
-      <ListSkeleton rowCount={3} />
     );
   }
   return (
@@ -61,7 +59,7 @@ export function RecentEvents({ panel }: Props): ReactElement {
             navigation.navigate('PanelHistory', { panelId: panel.id }),
         }}
       />
-      <EventList panel={panel} />
+      <RecentEventList panel={panel} />
     </>
   );
 }

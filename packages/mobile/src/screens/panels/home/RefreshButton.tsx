@@ -5,13 +5,13 @@ import { useRefreshPanels } from '../../../hooks/usePanels';
 
 /** Pull-to-refresh for users who cannot make the gesture. */
 export function RefreshButton({ panelId }: { panelId: string }): ReactElement {
-  const { refresh, isRefreshing } = useRefreshPanels(panelId);
+  const { onRefresh, isRefreshing } = useRefreshPanels(panelId);
   return (
     <HeaderButton
       label="Refresh status"
       icon={RefreshCw}
       isLoading={isRefreshing}
-      onPress={refresh}
+      onPress={onRefresh}
     />
   );
 }

@@ -4,24 +4,18 @@ import type { ReactElement } from 'react';
 import {
   Button,
   EmptyState,
-  ErrorState,
-  ListSkeleton,
+  QueryPlaceholder,
+  type PlaceholderQuery,
 } from '../../../components';
 import type { RootNavigation } from '../../../navigation/types';
-import { getErrorMessage } from '../../../services/errors';
 
 interface Props {
   isLoaded: boolean;
-  error: Error | null;
-  onRetry: () => void;
+  query: PlaceholderQuery;
 }
 
 /** The empty, error or loading state of a list without rows. */
-export function PanelsPlaceholder({
-  isLoaded,
-  error,
-  onRetry,
-}: Props): ReactElement {
+export function PanelsPlaceholder({ isLoaded, query }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   if (isLoaded) {
     return (
@@ -42,14 +36,7 @@ export function PanelsPlaceholder({
       </EmptyState>
     );
   }
-  if (error) {
-    return (
-      <ErrorState
-        title="Couldn’t load your panels"
-        message={getErrorMessage(error)}
-        onRetry={onRetry}
-      />
-    );
-  }
-  return <ListSkeleton />;
+  return (
+    <QueryPlaceholder query={query} errorTitle="Couldn’t load your panels" />
+  );
 }

@@ -9,7 +9,6 @@ import {
   EmptyState,
   OwnerGate,
   Screen,
-  TextField,
 } from '../../../components';
 import { formatPhoneNumber } from '../../../formatting/text';
 import { useReconnectPanel } from '../../../hooks/usePairing';
@@ -17,6 +16,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { reconnectFormSchema } from '../../../validation/schemas';
+import { PanelPasswordField, SimNumberField } from '../pairing/PairingFields';
 import { PairingProgress } from '../pairing/PairingProgress';
 
 type Props = RootScreenProps<'Reconnect'>;
@@ -73,26 +73,18 @@ function ReconnectForm({
           message="Members and history stay. Unless the panel was reset, first start pairing mode at its keypad with the master code."
         />
       )}
-      <TextField
+      <SimNumberField
         control={control}
         name="simNumber"
-        label="SIM number"
         hint="The number of the SIM card that is in the panel now."
-        keyboardType="phone-pad"
-        autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => setFocus('password')}
       />
-      <TextField
+      <PanelPasswordField
         control={control}
         name="password"
-        label="Panel password"
         hint="The 4 to 6 digits that you use on the keypad."
-        secureTextEntry
-        keyboardType="number-pad"
-        autoComplete="off"
-        returnKeyType="done"
+
         onSubmitEditing={() => void submit()}
       />
       <DiscardGuard hasChanges={isDirty} />

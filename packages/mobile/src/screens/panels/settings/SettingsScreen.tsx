@@ -3,28 +3,25 @@ import Link from 'lucide-react-native/icons/link';
 import Tags from 'lucide-react-native/icons/tags';
 import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   ConnectionNotice,
   DiscardGuard,
-  FieldLabel,
   ListGroup,
   ListRow,
   OwnerGate,
   Screen,
   SectionHeader,
-  SegmentedControl,
   SwitchRow,
   TextField,
 } from '../../../components';
-import { SITE_TYPE_OPTIONS } from '../../../formatting/states';
 import { formatCount, formatPhoneNumber } from '../../../formatting/text';
 import { formatTimezone } from '../../../formatting/timezones';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useHeaderButton } from '../../../navigation/useHeaderButton';
 import type { Panel } from '../../../services/types';
-import { spacing } from '../../../theme';
 import { SaveStatus } from '../SaveStatus';
+import { SiteTypeField } from '../SiteTypeField';
 import { DelayFields } from './DelayFields';
 import { DeletePanelRow } from './DeletePanelRow';
 import { useSettingsForm } from './useSettingsForm';
@@ -73,21 +70,7 @@ function SettingsForm({
           autoComplete="off"
           returnKeyType="done"
         />
-        <View style={styles.siteType}>
-          <FieldLabel>Site type</FieldLabel>
-          <Controller
-            control={control}
-            name="siteType"
-            render={({ field: { value, onChange } }) => (
-              <SegmentedControl
-                label="Site type"
-                options={SITE_TYPE_OPTIONS}
-                value={value}
-                onChange={onChange}
-              />
-            )}
-          />
-        </View>
+        <SiteTypeField control={control} name="siteType" />
         <DelayFields control={control} />
         <ListGroup>
           <Controller
@@ -159,7 +142,3 @@ export function SettingsScreen(props: Props): ReactElement {
     </OwnerGate>
   );
 }
-
-const styles = StyleSheet.create({
-  siteType: { gap: 6, marginBottom: spacing.xs },
-});
