@@ -43,7 +43,7 @@ test('refuses the code of a revoked invite', async ({
   await expect(phone.getText(/^That code is wrong, expired/)).toBeVisible();
 });
 
-test('takes the panel and its password from a removed member at once', async ({
+test('removes the panel and its password from the phone of a removed member', async ({
   memberPhone,
   ownerPhone,
   panel,

@@ -1,6 +1,6 @@
 // Power, supervision and firmware.
 import { expect, test } from './support/fixtures';
-import { silencePanel, triggerAlarm } from './support/flows';
+import { timeOutStatusPoll, triggerAlarm } from './support/flows';
 import type { Phone } from './support/Phone';
 
 function getCurrentStep(phone: Phone) {
@@ -25,7 +25,7 @@ test('lists what to check when a silent panel becomes unknown', async ({
   ownerPhone: phone,
   panel,
 }) => {
-  await silencePanel(devConsole, panel);
+  await timeOutStatusPoll(devConsole, panel);
 
   await expect(phone.getHeading('Unknown')).toBeVisible();
   for (const item of ['Power', 'Signal', 'SIM credit']) {

@@ -39,12 +39,12 @@ export function installFakeApi() {
     );
   }
 
-  function fail(route: string, status: number, code: ErrorCode) {
+  function failRoute(route: string, status: number, code: ErrorCode) {
     on(route, () => Response.json({ code, message: code }, { status }));
   }
 
   /** Leaves the route unanswered until the returned function is called. */
-  function defer(route: string) {
+  function deferRoute(route: string) {
     let respond: (body?: object) => void;
     const answer = new Promise(resolve => {
       respond = resolve;
@@ -86,8 +86,8 @@ export function installFakeApi() {
 
   return {
     on,
-    fail,
-    defer,
+    failRoute,
+    deferRoute,
     getRequests: (route?: string) =>
       requests.filter(request => !route || request.route === route),
     setReachable(value: boolean) {

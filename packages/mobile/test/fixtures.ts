@@ -1,9 +1,28 @@
-import type { Command, Panel, PanelEvent, User } from '../src/services/types';
+import type {
+  Command,
+  Invite,
+  Member,
+  Notification,
+  Panel,
+  PanelEvent,
+  User,
+} from '../src/services/types';
 
 export const PANEL_ID = 'panel-1';
 export const USER_ID = 'user-1';
 export const TOKEN = 'token-1';
 export const PASSWORD = '0888';
+
+export const INTRUSION: Notification = {
+  id: 'event-1',
+  type: 'intrusion',
+  panelId: PANEL_ID,
+  panelName: 'Corner shop',
+  zone: 3,
+  zoneName: 'Kitchen window',
+  at: '2027-01-11T01:14:00.000Z',
+  timezone: 'Europe/Berlin',
+};
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -73,5 +92,33 @@ export function buildEvent(overrides: Partial<PanelEvent> = {}): PanelEvent {
     sequence: 1,
     actorName: null,
     ...overrides,
+  };
+}
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    userId: 'user-2',
+    email: 'alex@example.com',
+    displayName: 'Alex',
+    role: 'member',
+    joinedAt: '2027-01-02T09:00:00.000Z',
+    ...overrides,
+  };
+}
+
+/** The signed-in user as an owner. */
+export function buildOwner(): Member {
+  const { id, email, displayName } = buildUser();
+  return buildMember({ userId: id, email, displayName, role: 'owner' });
+}
+
+export function buildInvite(): Invite {
+  return {
+    id: 'invite-1',
+    code: 'ABCD-EFGH',
+    panelId: PANEL_ID,
+    email: 'robin@example.com',
+    expiresAt: '2027-01-17T12:00:00.000Z',
+    usedAt: null,
   };
 }

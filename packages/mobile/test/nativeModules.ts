@@ -1,19 +1,6 @@
 // Replaces only the native halves of the libraries, so their JavaScript,
 // including Notifee's option validation, runs as it does on a phone.
 
-import type { Notification } from '../src/services/types';
-
-export const INTRUSION: Notification = {
-  id: 'event-1',
-  type: 'intrusion',
-  panelId: 'panel-1',
-  panelName: 'Corner shop',
-  zone: 3,
-  zoneName: 'Kitchen window',
-  at: '2027-01-11T01:14:00.000Z',
-  timezone: 'Europe/Berlin',
-};
-
 export function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }

@@ -23,6 +23,9 @@ export interface RenderOptions {
   platform?: FakePlatform;
 }
 
+/** Longer than the interval at which the cache is written to storage. */
+export const PERSIST_DELAY_MS = 2000;
+
 const FLUSH_ROUND_COUNT = 5;
 
 /** Advances the fake clock, then runs the requests and renders that follow. */

@@ -25,3 +25,7 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export function queryHeading(name: string) {
+  return screen.queryByRole('heading', { name });
+}

@@ -1,5 +1,5 @@
 import { openPanelHome } from '../support/fixtures';
-import { silencePanel, triggerAlarm } from '../support/flows';
+import { timeOutStatusPoll, triggerAlarm } from '../support/flows';
 import type { Scene } from './scene';
 
 export const PANEL_SCENES: Record<string, Scene> = {
@@ -26,7 +26,7 @@ export const PANEL_SCENES: Record<string, Scene> = {
     await inspectScreen('disarmed', phone.getText('No events yet'));
     await phone.pressButton('Arm');
     await inspectScreen('exit delay', phone.page.getByRole('timer'));
-    await silencePanel(devConsole, panel);
+    await timeOutStatusPoll(devConsole, panel);
     await phone.pressButton('Dismiss notification');
     await inspectScreen('unknown', phone.getHeading('Unknown'));
     await phone.setOffline(true);

@@ -99,7 +99,7 @@ export async function triggerAlarm({ device }: PairedPanel): Promise<void> {
 }
 
 /** Advances past a status poll (60 minutes) and its timeout (10 minutes). */
-export async function silencePanel(
+export async function timeOutStatusPoll(
   devConsole: DevConsole,
   { device }: PairedPanel
 ): Promise<void> {

@@ -11,6 +11,7 @@ import type { Panel } from '../services/types';
 import { selectIsStale, type ConnectionStore } from '../stores/connection';
 import type { PasswordStore } from '../stores/passwords';
 import { removePanelEvents } from './eventCache';
+import { comparePanels } from './panelOrder';
 import { queryKeys } from './queryKeys';
 
 type PanelListChange = (panels: Panel[]) => Panel[];
@@ -22,31 +23,6 @@ export interface PanelCache {
   storePanel(panel: Panel): void;
   /** Also removes the panel's password, events and configuration. */
   removePanel(panelId: string): void;
-}
-
-const ATTENTION_RANKS = { alarm: 0, warning: 1, none: 2 };
-// Hermes creates a native collator for each localeCompare call.
-const collator = new Intl.Collator();
-
-function getAttentionRank({ state, powerSource }: Panel): number {
-  if (state === 'alarm') {
-    return ATTENTION_RANKS.alarm;
-  }
-  return state === 'unknown' || powerSource === 'backup'
-    ? ATTENTION_RANKS.warning
-    : ATTENTION_RANKS.none;
-}
-
-export function needsAttention(panel: Panel): boolean {
-  return getAttentionRank(panel) < ATTENTION_RANKS.none;
-}
-
-function comparePanels(first: Panel, second: Panel): number {
-  return (
-    getAttentionRank(first) - getAttentionRank(second) ||
-    collator.compare(first.name, second.name) ||
-    collator.compare(first.id, second.id)
-  );
 }
 
 function upsertPanel(panels: Panel[], panel: Panel): Panel[] {

@@ -8,6 +8,7 @@ import {
 } from '../../test/fixtures';
 import {
   advanceTime,
+  PERSIST_DELAY_MS,
   renderHookWithData,
   type TestApp,
 } from '../../test/render';
@@ -17,8 +18,6 @@ import { usePanels } from '../hooks/usePanels';
 import { useSessionScope } from '../stores/sessionScope';
 import { CACHE_KEY, MAX_STORED_QUERY_COUNT } from './persistence';
 import { getPanelResourceKey } from './queryKeys';
-
-const PERSIST_DELAY_MS = 2000;
 
 async function runFirstLaunch() {
   const app = await renderHookWithData(useSessionScope, {
@@ -54,7 +53,7 @@ function goOffline({ platform }: TestApp) {
 
 it('shows cached panels before any response', async () => {
   const { result } = await restartApp(await runFirstLaunch(), ({ api }) =>
-    api.defer('GET /panels')
+    api.deferRoute('GET /panels')
   );
   expect(result.current.panels).toEqual([buildPanel()]);
 });

@@ -16,7 +16,7 @@ export const MAX_STORED_QUERY_COUNT = 80;
 /** Increment when the shape of cached data changes. */
 const CACHE_VERSION = 1;
 
-/** Always stored. The most recent panel resources fill the remaining room. */
+/** Always stored. The most recent panel resources fill the remaining slots. */
 const PINNED_KEY_ROOTS: unknown[] = [
   ...queryKeys.account,
   ...queryKeys.panels,

@@ -4,13 +4,13 @@ import {
   type QueryFilters,
   type QueryKey,
 } from '@tanstack/react-query';
+import { DAY_MS, MINUTE_MS } from '../formatting/time';
 import type { Unsubscribe } from '../platform/types';
 import { isCommandResolved } from '../services/commands';
 import type { Command } from '../services/types';
 import { queryKeys } from './queryKeys';
 
-const DAY_MS = 24 * 60 * 60_000;
-const COMMAND_RETENTION_MS = 5 * 60_000;
+const COMMAND_RETENTION_MS = 5 * MINUTE_MS;
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -37,7 +37,7 @@ export function createQueryClient(): QueryClient {
   queryClient.setQueryDefaults(queryKeys.commands, {
     staleTime: Infinity,
     gcTime: COMMAND_RETENTION_MS,
-    // A socket event can beat an HTTP response that holds an earlier status.
+    // A socket event can precede an HTTP response that holds an earlier status.
     structuralSharing: (cached, incoming) =>
       cached && isCommandResolved(cached as Command) ? cached : incoming,
   });

@@ -3,6 +3,7 @@ import { serveEvents } from '../../test/fakeApi';
 import { buildEvent, buildPanel, PANEL_ID } from '../../test/fixtures';
 import {
   advanceTime,
+  PERSIST_DELAY_MS,
   renderHookWithData,
   type TestApp,
 } from '../../test/render';
@@ -13,7 +14,6 @@ import { CACHE_KEY } from './persistence';
 import { MAX_QUIET_PANEL_COUNT, QUIET_PANEL_EVENT_COUNT } from './quietPanels';
 import { POLL_INTERVAL_MS } from './sync';
 
-const PERSIST_DELAY_MS = 2000;
 const BUSY_PANEL_ID = 'busy';
 
 function buildEvents(panelId: string, count: number) {

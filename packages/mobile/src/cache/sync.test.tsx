@@ -11,16 +11,16 @@ import {
   renderWithData,
   type TestApp,
 } from '../../test/render';
-import { useServerClock } from '../hooks/useConnection';
 import { useEvents } from '../hooks/useEvents';
 import { useLeavePanel, usePanel, usePanels } from '../hooks/usePanels';
+import { useServerClock } from '../hooks/useServerTime';
 import type { Panel } from '../services/types';
 import { PASSWORDS_KEY } from '../stores/passwords';
 import { POLL_INTERVAL_MS } from './sync';
 
 const OTHER_PANEL = buildPanel({ id: 'panel-2', name: 'Home' });
 
-function setUp({ api }: TestApp) {
+function servePanels({ api }: TestApp) {
   api.on('GET /panels', [buildPanel({ revision: 5 }), OTHER_PANEL]);
   api.on('GET /events', { items: [buildEvent()], nextCursor: null });
 }
@@ -34,7 +34,7 @@ function renderCache() {
       leave: useLeavePanel(PANEL_ID),
       getServerTime: useServerClock(),
     }),
-    { setUp, hasPassword: true }
+    { setUp: servePanels, hasPassword: true }
   );
 }
 
@@ -49,7 +49,7 @@ async function emitPanel({ platform }: TestApp, overrides: Partial<Panel>) {
 }
 
 async function startSlowRefetch({ api, platform }: TestApp) {
-  const respond = api.defer('GET /panels');
+  const respond = api.deferRoute('GET /panels');
   platform.setAppState('active');
   await advanceTime();
   return async (panels: Panel[]) => {
@@ -73,7 +73,7 @@ describe('panel changes', () => {
     expect(app.result.current.panel?.state).toBe('disarmed');
   });
 
-  it('keeps a change that overtook an HTTP response', async () => {
+  it('keeps a change that preceded an older HTTP response', async () => {
     const app = await renderCache();
     const respond = await startSlowRefetch(app);
     await emitPanel(app, { revision: 6, state: 'alarm' });
@@ -81,7 +81,7 @@ describe('panel changes', () => {
     expect(app.result.current.panel?.state).toBe('alarm');
   });
 
-  it('keeps a removal that overtook an HTTP response', async () => {
+  it('keeps a removal that preceded an older HTTP response', async () => {
     const app = await renderCache();
     const respond = await startSlowRefetch(app);
     app.platform.emitServerEvent('panel.removed', { panelId: PANEL_ID });
@@ -112,7 +112,7 @@ describe('panel changes', () => {
         <Subscriber panelId={PANEL_ID} />
         <Subscriber panelId={OTHER_PANEL.id} />
       </>,
-      { setUp }
+      { setUp: servePanels }
     );
     onRender.mockClear();
     await emitPanel(app, { ...OTHER_PANEL, revision: 2, state: 'alarm' });
@@ -147,7 +147,7 @@ it.each<[string, (app: CacheApp) => void]>([
     'a list without the panel',
     ({ api, platform }) => {
       api.on('GET /panels', [OTHER_PANEL]);
-      api.defer('GET /events');
+      api.deferRoute('GET /events');
       platform.setAppState('active');
     },
   ],

@@ -79,7 +79,7 @@ function refreshOnReconnect({
     connection.setState({ isPanelListCurrent: false });
   }
 
-  function refreshAfterGap(): void {
+  function refreshAfterInterruption(): void {
     markPanelListStale();
     void refreshQueries(queryClient);
   }
@@ -96,10 +96,10 @@ function refreshOnReconnect({
     }),
     connection.subscribe((state, previous) => {
       if (state.isOnline && !previous.isOnline) {
-        refreshAfterGap();
+        refreshAfterInterruption();
       }
     }),
-    subscribeToForeground(refreshAfterGap),
+    subscribeToForeground(refreshAfterInterruption),
   ];
 }
 

@@ -8,14 +8,14 @@ import { getPanel } from '../services/panels';
 import type { Command } from '../services/types';
 import type { SessionScope } from '../stores/sessionScope';
 
-/** How long after a command's deadline the server's verdict may arrive. */
-export const VERDICT_GRACE_MS = 5_000;
+/** How long after a command's deadline its final status may arrive. */
+export const RESOLUTION_GRACE_MS = 5_000;
 
 /**
  * Observes the cached command, which the socket and polling both update. Past
  * the deadline it asks once more, and rejects if the server is unreachable.
  */
-function waitForVerdict(
+function waitForResolution(
   { api, queryClient }: SessionScope,
   command: Command
 ): Promise<Command> {
@@ -41,7 +41,7 @@ function waitForVerdict(
     });
     timer = setTimeout(() => {
       queryFn().then(resolve, reject);
-    }, timeoutMs + VERDICT_GRACE_MS);
+    }, timeoutMs + RESOLUTION_GRACE_MS);
   }).finally(() => {
     clearTimeout(timer);
     observer.destroy();
@@ -67,12 +67,12 @@ export async function followCommand(
   scope: SessionScope,
   accepted: Command
 ): Promise<Command> {
-  const command = await waitForVerdict(scope, accepted);
+  const command = await waitForResolution(scope, accepted);
   if (command.status !== 'acked') {
     throw getFailure(command);
   }
   if (command.panelId !== null) {
-    // The command succeeded even if this request fails. Sync catches up.
+    // The command succeeded even if this request fails. Sync refetches it.
     await getPanel(scope.api, command.panelId).then(
       panel => scope.panelCache.storePanel(panel),
       () => undefined

@@ -36,7 +36,7 @@ it('shows no notice after a prompt refetch', async () => {
 
 it('marks the cached state while the refetch is slow', async () => {
   const app = await openPanel();
-  app.api.defer('GET /panels');
+  app.api.deferRoute('GET /panels');
 
   await returnToForeground(app);
 
@@ -45,7 +45,7 @@ it('marks the cached state while the refetch is slow', async () => {
 
 it('enables Disarm while a cached disarmed state is unconfirmed', async () => {
   const app = await openPanel();
-  app.api.defer('GET /panels');
+  app.api.deferRoute('GET /panels');
 
   await returnToForeground(app);
 
@@ -54,7 +54,7 @@ it('enables Disarm while a cached disarmed state is unconfirmed', async () => {
 
 it('repeats a failed list request while the socket is up', async () => {
   const app = await openPanel();
-  app.api.fail('GET /panels', 500, 'internalError');
+  app.api.failRoute('GET /panels', 500, 'internalError');
   await returnToForeground(app);
 
   app.api.on('GET /panels', [buildPanel({ revision: 2, state: 'armed' })]);
@@ -65,7 +65,7 @@ it('repeats a failed list request while the socket is up', async () => {
 
 it('keeps the time of a stale list when one panel changes', async () => {
   const app = await openPanel();
-  app.api.defer('GET /panels');
+  app.api.deferRoute('GET /panels');
   await returnToForeground(app);
 
   app.platform.emitServerEvent('panel.changed', {

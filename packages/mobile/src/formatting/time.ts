@@ -8,9 +8,7 @@ export type Timestamp = string | number;
 
 const LOCALE = 'en-GB';
 export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-/** How often a label from formatDay is refreshed, so it follows midnight. */
-export const DAY_LABEL_INTERVAL_MS = MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

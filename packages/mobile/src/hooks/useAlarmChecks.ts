@@ -18,12 +18,12 @@ export interface AlarmCheck {
 }
 
 /** `foregroundOnly`: all checks pass, but iOS suspends the closed app. */
-export type AlarmVerdict = 'ready' | 'foregroundOnly' | 'failed' | 'pending';
+type OverallStatus = 'ready' | 'foregroundOnly' | 'failed' | 'pending';
 
 export interface AlarmReport {
   checks: AlarmCheck[];
   failedCount: number;
-  verdict: AlarmVerdict;
+  overallStatus: OverallStatus;
 }
 
 interface AlarmChecks {
@@ -54,19 +54,20 @@ function checkSetting(
 
 function createReport(checks: AlarmCheck[], isIos: boolean): AlarmReport {
   const failedCount = checks.filter(({ status }) => status === 'failed').length;
-  let verdict: AlarmVerdict = isIos ? 'foregroundOnly' : 'ready';
+  let overallStatus: OverallStatus = isIos ? 'foregroundOnly' : 'ready';
   if (failedCount > 0) {
-    verdict = 'failed';
+    overallStatus = 'failed';
   } else if (checks.some(({ status }) => status === 'pending')) {
-    verdict = 'pending';
+    overallStatus = 'pending';
   }
-  return { checks, failedCount, verdict };
+  return { checks, failedCount, overallStatus };
 }
 
 export function useAlarmChecks(): AlarmChecks {
   const { device, notifications } = usePlatform();
   const connection = useConnection();
-  const { permission, request, openSettings } = useNotificationPermission();
+  const { permission, requestPermission, openSettings } =
+    useNotificationPermission();
   const { data: readiness, error, refetch } = useAlarmReadiness();
   const queryState = { error, refetch: () => void refetch() };
   if (readiness === undefined || permission === undefined) {
@@ -86,7 +87,7 @@ export function useAlarmChecks(): AlarmChecks {
     ...checkSetting(
       'permission',
       permission === 'granted',
-      permission === 'undetermined' ? request : openSettings
+      permission === 'undetermined' ? requestPermission : openSettings
     ),
     ...checkSetting('sound', isAlarmChannelEnabled, openChannel),
     ...checkSetting(

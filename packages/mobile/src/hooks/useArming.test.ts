@@ -6,7 +6,7 @@ import {
   type TestApp,
 } from '../../test/render';
 import { POLL_INTERVAL_MS } from '../cache/sync';
-import { VERDICT_GRACE_MS } from '../commands/followCommand';
+import { RESOLUTION_GRACE_MS } from '../commands/followCommand';
 import type { ArmingType, Command, Panel } from '../services/types';
 import { PASSWORDS_KEY } from '../stores/passwords';
 import { useArming } from './useArming';
@@ -42,7 +42,7 @@ async function renderArming({
       await advanceTime();
     },
     async enterPassword(password: string) {
-      act(() => result.current.prompt.submit(password));
+      act(() => result.current.prompt.submitPassword(password));
       await advanceTime();
     },
     async emitCommand(overrides: Partial<Command>) {
@@ -108,9 +108,9 @@ describe('following a command', () => {
     });
   });
 
-  it('finishes when the socket event beats the HTTP response', async () => {
+  it('finishes when the socket event precedes the HTTP response', async () => {
     const app = await renderArming();
-    const respond = app.api.defer(COMMANDS_ROUTE);
+    const respond = app.api.deferRoute(COMMANDS_ROUTE);
     await app.sendCommand();
     await app.emitCommand({ status: 'acked' });
     await app.emitCommand({ status: 'sent' });
@@ -147,7 +147,7 @@ describe('following a command', () => {
     const app = await renderArming();
     await app.sendCommand();
     app.platform.setOnline(false);
-    await advanceTime(COMMAND_TIMEOUT_MS + VERDICT_GRACE_MS);
+    await advanceTime(COMMAND_TIMEOUT_MS + RESOLUTION_GRACE_MS);
     expect(app.result.current.textFallback?.error.code).toBe('offline');
   });
 });
@@ -167,7 +167,7 @@ describe('the password', () => {
   it('ends the command without an error when the PIN pad is cancelled', async () => {
     const app = await renderArming({ hasPassword: false });
     await app.sendCommand();
-    act(() => app.result.current.prompt.cancel());
+    act(() => app.result.current.prompt.cancelRequest());
     await advanceTime();
     expect(app.getBodies()).toEqual([]);
     expect(app.result.current).toMatchObject({
@@ -216,7 +216,7 @@ describe('the text fallback', () => {
     ],
     [
       'tooManyWrongPasswords',
-      ({ api }) => api.fail(COMMANDS_ROUTE, 429, 'tooManyWrongPasswords'),
+      ({ api }) => api.failRoute(COMMANDS_ROUTE, 429, 'tooManyWrongPasswords'),
     ],
   ])('is offered for %s', async (code, causeFailure) => {
     const app = await renderArming();
@@ -261,7 +261,7 @@ describe('the text fallback', () => {
 
   it('is offered when the server limits the request rate', async () => {
     const app = await renderArming();
-    app.api.fail(COMMANDS_ROUTE, 429, 'rateLimited');
+    app.api.failRoute(COMMANDS_ROUTE, 429, 'rateLimited');
     await app.sendCommand('disarm');
     expect(app.result.current.textFallback?.type).toBe('disarm');
   });

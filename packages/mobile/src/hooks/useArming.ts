@@ -10,7 +10,7 @@ import { useSessionScope } from '../stores/sessionScope';
 import { useCommand } from './useCommand';
 import { usePanel } from './usePanels';
 
-/** Failures that a text straight from the phone to the panel gets around. */
+/** Failures that do not affect a text sent from the phone to the panel. */
 const TEXT_FALLBACK_CODES: AppErrorCode[] = [
   'offline',
   'unreachable',

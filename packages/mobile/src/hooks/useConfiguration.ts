@@ -16,7 +16,7 @@ import type {
   ScheduleEntry,
 } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
-import { findUpgradeObstacle } from '../validation/firmware';
+import { findUpgradeError } from '../validation/firmware';
 import { useCommand, type CommandFlow } from './useCommand';
 
 export function useNumbers(
@@ -90,11 +90,11 @@ export function useUpgradeFirmware(panelId: string): CommandFlow<void> {
   const scope = useSessionScope();
   const type = 'firmware';
   return useCommand<void>((_input, followRequest) => {
-    // Checked here too, so that no password is requested in vain.
+    // Checked here too, so that a refused upgrade requests no password.
     const panel = scope.panelCache.getPanel(panelId);
-    const obstacle = panel && findUpgradeObstacle(panel);
-    if (obstacle) {
-      throw new AppError(obstacle, `Panel ${panelId} cannot upgrade`);
+    const upgradeError = panel && findUpgradeError(panel);
+    if (upgradeError) {
+      throw new AppError(upgradeError, `Panel ${panelId} cannot upgrade`);
     }
     return sendWithPassword(scope, { panelId, type }, commandText =>
       followRequest(createCommand(scope.api, panelId, { type, commandText }))

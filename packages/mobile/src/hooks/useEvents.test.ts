@@ -63,7 +63,7 @@ describe('a new event in a long list', () => {
     };
   }
 
-  it('costs one request, for the stored events', async () => {
+  it('sends one request, for the stored events', async () => {
     const { newRequestCount } = await emitEvent({ sequence: EVENT_COUNT + 1 });
     expect(newRequestCount).toBe(1);
   });
@@ -77,7 +77,7 @@ describe('a new event in a long list', () => {
     expect(ids.indexOf('new')).toBe(expectedIndex);
   });
 
-  it('survives a page request that is in flight', async () => {
+  it('is kept while a page request is in flight', async () => {
     const { result, server, platform, fetchNextPages } = await renderHistory();
     await fetchNextPages(2);
     act(() => void result.current.fetchNextPage());

@@ -1,11 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { advanceTime, renderHookWithData } from '../../test/render';
 import type { Notification } from '../services/types';
-import {
-  TEST_ALARM_TIMEOUT_MS,
-  useNotificationPermission,
-  useTestAlarm,
-} from './useNotifications';
+import { useNotificationPermission } from './useNotifications';
+import { TEST_ALARM_TIMEOUT_MS, useTestAlarm } from './useTestAlarm';
 
 const TEST_PUSH: Notification = {
   id: 'test-1',
@@ -20,7 +17,7 @@ const TEST_PUSH: Notification = {
 
 async function startTestAlarm() {
   const app = await renderHookWithData(useTestAlarm);
-  const respond = app.api.defer('POST /account/test-alarm');
+  const respond = app.api.deferRoute('POST /account/test-alarm');
   act(() => app.result.current.mutate());
   await advanceTime();
   return { ...app, respond };

@@ -1,22 +1,13 @@
 // The queries here are refetched when the app returns from system settings.
 
-import {
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '../cache/queryKeys';
 import type { AlarmReadiness, NotificationPermission } from '../platform/types';
-import { sendTestAlarm } from '../services/account';
-import { AppError } from '../services/errors';
-import { useSessionScope, type SessionScope } from '../stores/sessionScope';
-import { useSingleFlightMutation } from './useSingleFlightMutation';
-
-export const TEST_ALARM_TIMEOUT_MS = 30_000;
+import { useSessionScope } from '../stores/sessionScope';
 
 export function useNotificationPermission(): {
   permission: NotificationPermission | undefined;
-  request: () => Promise<void>;
+  requestPermission: () => Promise<void>;
   openSettings: () => Promise<void>;
 } {
   const { notifications } = useSessionScope().platform;
@@ -26,7 +17,7 @@ export function useNotificationPermission(): {
   });
   return {
     permission: data,
-    async request() {
+    async requestPermission() {
       await notifications.requestPermission();
       await refetch();
     },
@@ -39,50 +30,5 @@ export function useAlarmReadiness(): UseQueryResult<AlarmReadiness> {
   return useQuery({
     queryKey: queryKeys.alarmReadiness,
     queryFn: () => notifications.getAlarmReadiness(),
-  });
-}
-
-function measureTestAlarm({
-  api,
-  platform,
-}: SessionScope): Promise<{ durationMs: number }> {
-  const startedAt = Date.now();
-  let stopWaiting: () => void;
-
-  return new Promise<{ durationMs: number }>((resolve, reject) => {
-    const request = sendTestAlarm(api);
-    request.catch(reject);
-    // The push can arrive before the response that names its id.
-    const unsubscribe = platform.push.onMessage(({ id }) => {
-      const durationMs = Date.now() - startedAt;
-      request.then(({ notificationId }) => {
-        if (notificationId === id) {
-          resolve({ durationMs });
-        }
-      }, reject);
-    });
-    const timer = setTimeout(() => {
-      const message = `No test push within ${TEST_ALARM_TIMEOUT_MS} ms`;
-      reject(new AppError('testAlarmTimedOut', message));
-    }, TEST_ALARM_TIMEOUT_MS);
-    stopWaiting = () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }).finally(() => stopWaiting());
-}
-
-/** Succeeds when the test push has reached this phone. */
-export function useTestAlarm(): UseMutationResult<
-  { durationMs: number },
-  Error,
-  void
-> {
-  const scope = useSessionScope();
-  const { refetch: refetchReadiness } = useAlarmReadiness();
-  return useSingleFlightMutation({
-    mutationFn: () => measureTestAlarm(scope),
-    // The volume keys change a setting without a return to the foreground.
-    onMutate: () => void refetchReadiness(),
   });
 }

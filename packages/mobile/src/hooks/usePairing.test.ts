@@ -64,7 +64,7 @@ it.each([
 
 it('stores no password when the session ends first', async () => {
   const { api, platform, resolvePairing } = await startPairing();
-  const respond = api.defer(`GET /panels/${PANEL_ID}`);
+  const respond = api.deferRoute(`GET /panels/${PANEL_ID}`);
   await resolvePairing({ status: 'acked', panelId: PANEL_ID });
   platform.emitServerEvent('session.revoked', {});
   await advanceTime();

@@ -13,8 +13,6 @@ import type { Panel, Zone } from '../services/types';
 import { useSessionScope } from '../stores/sessionScope';
 import type { PullToRefresh } from './usePullToRefresh';
 
-export { needsAttention } from '../cache/panelCache';
-
 /** Panels that need attention come first. An unchanged panel keeps identity. */
 export function usePanels(): UseQueryResult<Panel[]> {
   return useQuery(useSessionScope().panelCache.listOptions);

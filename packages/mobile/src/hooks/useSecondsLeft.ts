@@ -1,4 +1,4 @@
-import { useServerTime } from './useConnection';
+import { useServerTime } from './useServerTime';
 
 // Shorter than a second, so timer drift never skips a number.
 const TICK_MS = 500;

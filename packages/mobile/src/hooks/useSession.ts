@@ -15,7 +15,7 @@ interface SessionStatus extends Pick<
   'status' | 'error' | 'wasRevoked' | 'isStillListed'
 > {
   /** Reads the secure store again. */
-  retry: () => void;
+  restoreSession: () => void;
 }
 
 export function useSession(): SessionStatus {
@@ -27,7 +27,7 @@ export function useSession(): SessionStatus {
     error,
     wasRevoked,
     isStillListed,
-    retry: () => void restore(),
+    restoreSession: () => void restore(),
   };
 }
 
@@ -64,7 +64,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useSingleFlightMutation({
     async mutationFn() {
       await sessionStore.getState().signOut();
-      // No retry: it would need the token, which must not stay on the phone.
+      // No restoreSession: it would need the token, which must not stay on the phone.
       revokeCurrentSession(api).catch((error: unknown) =>
         sessionStore.setState(({ session }) => ({
           isStillListed: !session && !hasErrorCode(error, 'unauthorized'),

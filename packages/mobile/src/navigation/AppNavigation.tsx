@@ -37,7 +37,7 @@ export function AppNavigation(): ReactElement {
         <ErrorState
           title="Couldn’t open Wardline"
           message={getErrorMessage(session.error)}
-          onRetry={session.retry}
+          onRetry={session.restoreSession}
         />
       ) : (
         <NavigationContainer theme={navigationTheme}>

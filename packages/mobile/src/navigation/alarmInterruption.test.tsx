@@ -1,15 +1,19 @@
 // An alarm can arrive in the middle of any other task.
 
-import { screen } from '@testing-library/react-native';
 import {
   buildCommand,
   buildPanel,
   buildUser,
+  INTRUSION,
   PANEL_ID,
 } from '../../test/fixtures';
-import { INTRUSION } from '../../test/nativeModules';
 import { advanceTime, type TestApp } from '../../test/render';
-import { pressControl, renderApp, typeText } from '../../test/renderApp';
+import {
+  pressControl,
+  queryHeading,
+  renderApp,
+  typeText,
+} from '../../test/renderApp';
 
 const OTHER_PANEL = buildPanel({ id: 'panel-2', name: 'Home', state: 'armed' });
 
@@ -23,10 +27,6 @@ function renderPanels() {
 async function raiseAlarm({ platform }: TestApp) {
   platform.emitNotification({ ...INTRUSION, panelId: PANEL_ID });
   await advanceTime();
-}
-
-function queryHeading(name: string) {
-  return screen.queryByRole('heading', { name });
 }
 
 describe('during pairing', () => {
@@ -67,7 +67,7 @@ describe('during pairing', () => {
 
 it('keeps the alert when a save completes below it', async () => {
   const app = await renderPanels();
-  const respond = app.api.defer('PATCH /account');
+  const respond = app.api.deferRoute('PATCH /account');
   await pressControl('Account');
   await pressControl(/^Display name/);
   await typeText('Your name', 'Robin');

@@ -21,9 +21,9 @@ function openAlarmAlert(
 ): void {
   Keyboard.dismiss();
   // The PIN pad is above every screen. It stays only for the alarming panel.
-  const { request, cancel } = passwordPrompt.getState();
+  const { request, cancelRequest } = passwordPrompt.getState();
   if (request?.panelId !== notification.panelId) {
-    cancel();
+    cancelRequest();
   }
   const route = navigation.getState().routes.at(-1);
   const openAlert =

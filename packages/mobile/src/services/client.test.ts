@@ -29,7 +29,7 @@ it.each([
 
 it('rejects as unreachable after the timeout', async () => {
   const { api, server } = setUpClient();
-  server.defer('GET /panels');
+  server.deferRoute('GET /panels');
   const result = listPanels(api).catch(error => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   expect(await result).toMatchObject({ code: 'unreachable' });
@@ -52,7 +52,7 @@ it('takes the clock offset from X-Server-Time', async () => {
 
 it('rejects with the code of an API error', async () => {
   const { api, server } = setUpClient();
-  server.fail('GET /panels', 429, 'rateLimited');
+  server.failRoute('GET /panels', 429, 'rateLimited');
   await expect(listPanels(api)).rejects.toMatchObject({ code: 'rateLimited' });
 });
 

@@ -20,16 +20,13 @@ export type ServerEvents = Schemas['ServerEvents'];
 export type ApiError = Schemas['ApiError'];
 export type ErrorCode = Schemas['ErrorCode'];
 
-export type PanelState = Panel['state'];
 export type SiteType = Panel['siteType'];
 export type Role = Panel['role'];
-export type PowerSource = Panel['powerSource'];
 export type FirmwareStatus = Panel['firmwareStatus'];
 export type Zone = Panel['zones'][number];
 export type CommandType = Command['type'];
 export type ArmingType = Extract<CommandType, 'arm' | 'disarm'>;
 export type EventType = PanelEvent['type'];
-export type EventSource = PanelEvent['source'];
 export type ContactKind = ContactNumber['kind'];
 
 export type ScheduleEntry = Omit<Schedule, 'id'>;

@@ -14,8 +14,8 @@ export interface PasswordPromptState {
   error: AppError | null;
   /** Resolves to the entered password, or to null when cancelled. */
   requestPassword: (request: PasswordRequest) => Promise<string | null>;
-  submit: (password: string) => void;
-  cancel: () => void;
+  submitPassword: (password: string) => void;
+  cancelRequest: () => void;
 }
 
 export type PasswordPromptStore = StoreApi<PasswordPromptState>;
@@ -32,7 +32,7 @@ export function createPasswordPromptStore(
       set({ request: null, error: null });
     }
 
-    async function submitPassword(
+    async function resolveWithPassword(
       request: PasswordRequest,
       password: string
     ): Promise<void> {
@@ -60,13 +60,13 @@ export function createPasswordPromptStore(
           resolveRequest = resolve;
         });
       },
-      submit(password) {
+      submitPassword(password) {
         const { request } = get();
         if (request) {
-          void submitPassword(request, password);
+          void resolveWithPassword(request, password);
         }
       },
-      cancel: () => closePrompt(null),
+      cancelRequest: () => closePrompt(null),
     };
   });
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPanel, buildUser, TOKEN } from '../../test/fixtures';
 import {
   advanceTime,
+  PERSIST_DELAY_MS,
   renderHookWithData,
   type TestApp,
 } from '../../test/render';
@@ -10,8 +11,6 @@ import { useDeleteAccount } from '../hooks/useAccount';
 import { usePanels } from '../hooks/usePanels';
 import { useSession, useSignOut, useVerifyCode } from '../hooks/useSession';
 import { SESSION_KEY } from './session';
-
-const PERSIST_DELAY_MS = 2000;
 
 function useSessionHooks() {
   const { status } = useSession();
@@ -71,7 +70,7 @@ describe.each<[string, (app: SessionApp) => unknown, boolean]>([
   [
     'a 401 response',
     ({ api, platform }) => {
-      api.fail('GET /account', 401, 'unauthorized');
+      api.failRoute('GET /account', 401, 'unauthorized');
       platform.setAppState('active');
     },
     true,
@@ -128,7 +127,7 @@ it('reports a sign-out that cannot erase the token', async () => {
 
 it('hides a late response for the first account from the second', async () => {
   const app = await renderSession();
-  const respond = app.api.defer('GET /panels');
+  const respond = app.api.deferRoute('GET /panels');
   app.platform.setAppState('active');
   await advanceTime();
   app.api.on('GET /panels', []);
@@ -149,7 +148,7 @@ it('discards a cache that another account left behind', async () => {
   platform.secureStore.entries.set(SESSION_KEY, JSON.stringify(session));
   const { result } = await renderHookWithData(usePanels, {
     platform,
-    setUp: ({ api }) => api.defer('GET /panels'),
+    setUp: ({ api }) => api.deferRoute('GET /panels'),
   });
   expect(result.current.data).toBeUndefined();
 });

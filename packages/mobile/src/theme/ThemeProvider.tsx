@@ -7,7 +7,7 @@ import { usePlatform } from '../platform/PlatformContext';
 import type { KeyValueStore } from '../platform/types';
 import { darkTheme, lightTheme, type Theme } from './colors';
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 interface AppearanceState {
   appearance: Appearance;

@@ -4,7 +4,7 @@ export function isUpgradeRunning({ firmwareStatus }: Panel): boolean {
   return ['requested', 'downloading', 'installing'].includes(firmwareStatus);
 }
 
-export function findUpgradeObstacle(panel: Panel): CommandError | null {
+export function findUpgradeError(panel: Panel): CommandError | null {
   if (isUpgradeRunning(panel)) {
     return 'upgradeInProgress';
   }

@@ -16,7 +16,6 @@ import {
 } from './fields';
 import { findScheduleConflict } from './schedules';
 
-export const passwordSchema = passwordField;
 export const emailFormSchema = z.object({ email: emailField });
 export const signInCodeFormSchema = z.object({ code: signInCodeField });
 export const inviteCodeFormSchema = z.object({ code: inviteCodeField });

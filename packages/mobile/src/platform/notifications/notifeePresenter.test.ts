@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
-import {
-  flushPromises,
-  INTRUSION,
-  setUpPhone,
-} from '../../../test/nativeModules';
+import { INTRUSION } from '../../../test/fixtures';
+import { flushPromises, setUpPhone } from '../../../test/nativeModules';
 import type { Notification } from '../../services/types';
 import type { NotificationPresenter } from '../push/NotificationPresenter';
 import { CHANNEL_IDS } from './channels';

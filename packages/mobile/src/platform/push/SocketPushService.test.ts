@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Socket } from 'socket.io';
-import { flushPromises, INTRUSION } from '../../../test/nativeModules';
+import { INTRUSION } from '../../../test/fixtures';
+import { flushPromises } from '../../../test/nativeModules';
 import {
   connectPush,
   createMockPresenter,

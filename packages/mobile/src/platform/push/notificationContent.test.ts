@@ -1,4 +1,4 @@
-import { INTRUSION } from '../../../test/nativeModules';
+import { INTRUSION } from '../../../test/fixtures';
 import { getNotificationContent } from './notificationContent';
 
 it("states the panel, the zone and the time in the panel's timezone", () => {

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildPanel, buildUser } from '../../../test/fixtures';
-import { buildMember, buildOwner } from '../../../test/members';
+import {
+  buildMember,
+  buildOwner,
+  buildPanel,
+  buildUser,
+} from '../../../test/fixtures';
 import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 import { ERROR_MESSAGES } from '../../services/errors';
 import type { Panel, Session } from '../../services/types';
@@ -79,7 +83,7 @@ describe('Delete account', () => {
 
   it('stays disabled while the lost panels are unknown', async () => {
     const { api } = await openAccount([buildPanel({ memberCount: 2 })]);
-    api.fail('GET /panels/panel-1/members', 500, 'internalError');
+    api.failRoute('GET /panels/panel-1/members', 500, 'internalError');
     await pressControl('Delete account');
 
     expect(
@@ -122,7 +126,7 @@ describe('Display name', () => {
 
   it('keeps the input after a failed save', async () => {
     const { api } = await openAccount();
-    api.fail('PATCH /account', 500, 'internalError');
+    api.failRoute('PATCH /account', 500, 'internalError');
     await saveName('Samira');
 
     expect(screen.getByText(ERROR_MESSAGES.internalError)).toBeTruthy();

@@ -16,7 +16,7 @@ import { useAlarmChecks } from '../../hooks/useAlarmChecks';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppearance } from '../../theme';
 import { AccountActions } from './AccountActions';
-import { describeVerdict } from './alarmCheck/describeVerdict';
+import { describeOverallStatus } from './alarmCheck/describeOverallStatus';
 import { HelpNote } from './HelpNote';
 import { IdentityCard } from './IdentityCard';
 import { PermissionRow } from './PermissionRow';
@@ -33,7 +33,7 @@ export function AccountScreen({
   const account = useAccount();
   const { appearance, setAppearance } = useAppearance();
   const { report } = useAlarmChecks();
-  const verdict = report && describeVerdict(report);
+  const alarmStatus = report && describeOverallStatus(report);
 
   return (
     <Screen>
@@ -60,8 +60,8 @@ export function AccountScreen({
         <ListRow
           icon={BellRing}
           title="Alarm check"
-          value={verdict?.summary}
-          valueTone={verdict?.tone}
+          value={alarmStatus?.summary}
+          valueTone={alarmStatus?.tone}
           onPress={() => navigation.navigate('AlarmCheck')}
         />
       </ListGroup>

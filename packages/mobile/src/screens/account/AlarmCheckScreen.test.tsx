@@ -3,7 +3,7 @@ import type { FakePlatform } from '../../../test/fakePlatform';
 import { buildEvent, buildPanel } from '../../../test/fixtures';
 import { advanceTime } from '../../../test/render';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { TEST_ALARM_TIMEOUT_MS } from '../../hooks/useNotifications';
+import { TEST_ALARM_TIMEOUT_MS } from '../../hooks/useTestAlarm';
 import type { AlarmReadiness } from '../../platform/types';
 import { ERROR_MESSAGES } from '../../services/errors';
 

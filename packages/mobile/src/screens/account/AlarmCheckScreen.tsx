@@ -13,7 +13,7 @@ import { useAlarmChecks } from '../../hooks/useAlarmChecks';
 import { usePlatform } from '../../platform/PlatformContext';
 import { AlarmCallSetup } from './alarmCheck/AlarmCallSetup';
 import { CheckRow } from './alarmCheck/CheckRow';
-import { VerdictCard } from './alarmCheck/VerdictCard';
+import { OverallStatusCard } from './alarmCheck/OverallStatusCard';
 
 export function AlarmCheckScreen(): ReactElement {
   const isIos = usePlatform().device.operatingSystem === 'ios';
@@ -36,7 +36,7 @@ export function AlarmCheckScreen(): ReactElement {
   const otherChecks = report.checks.filter(check => check.status !== 'failed');
   return (
     <Screen>
-      <VerdictCard report={report} />
+      <OverallStatusCard report={report} />
       {failedChecks.length > 0 && (
         <>
           <SectionHeader title="To fix" />

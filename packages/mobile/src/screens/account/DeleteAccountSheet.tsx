@@ -17,7 +17,7 @@ import { getErrorMessage } from '../../services/errors';
 import type { Panel } from '../../services/types';
 import { spacing } from '../../theme';
 
-function formatLoss({ memberCount }: Panel): string {
+function formatDeletionEffect({ memberCount }: Panel): string {
   const otherCount = memberCount - 1;
   return otherCount === 0
     ? 'Deleted with its history.'
@@ -40,14 +40,14 @@ function DeletedPanels({ panels }: { panels: Panel[] }): ReactElement {
           icon={SITE_TYPES[panel.siteType].icon}
           tone="danger"
           title={panel.name}
-          message={formatLoss(panel)}
+          message={formatDeletionEffect(panel)}
         />
       ))}
     </View>
   );
 }
 
-/** Deletion stays disabled until the sheet can name the panels that it costs. */
+/** Deletion stays disabled until the sheet can name the panels that it deletes. */
 export function DeleteAccountSheet({
   onClose,
 }: {

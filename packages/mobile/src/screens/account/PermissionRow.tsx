@@ -5,7 +5,8 @@ import { ListRow } from '../../components';
 import { useNotificationPermission } from '../../hooks/useNotifications';
 
 export function PermissionRow(): ReactElement {
-  const { permission, request, openSettings } = useNotificationPermission();
+  const { permission, requestPermission, openSettings } =
+    useNotificationPermission();
   const isOff = permission === 'denied' || permission === 'undetermined';
   return (
     <ListRow
@@ -15,7 +16,9 @@ export function PermissionRow(): ReactElement {
       value={permission && (isOff ? 'Off' : 'Allowed')}
       valueTone={isOff ? 'danger' : undefined}
       onPress={() =>
-        void (permission === 'undetermined' ? request() : openSettings())
+        void (permission === 'undetermined'
+          ? requestPermission()
+          : openSettings())
       }
     />
   );

@@ -11,14 +11,16 @@ import {
   Screen,
   SectionHeader,
 } from '../../components';
-import { formatDate, formatRelativeTime } from '../../formatting/time';
+import {
+  formatDate,
+  formatRelativeTime,
+  MINUTE_MS,
+} from '../../formatting/time';
 import { useRevokeSession, useSessions } from '../../hooks/useAccount';
-import { useServerTime } from '../../hooks/useConnection';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useServerTime } from '../../hooks/useServerTime';
 import { getErrorMessage } from '../../services/errors';
 import type { Session } from '../../services/types';
-
-const LAST_USE_INTERVAL_MS = 60_000;
 
 interface RowProps {
   session: Session;
@@ -26,7 +28,7 @@ interface RowProps {
 }
 
 function OtherPhoneRow({ session, onPress }: RowProps): ReactElement {
-  const now = useServerTime(LAST_USE_INTERVAL_MS);
+  const now = useServerTime(MINUTE_MS);
   const lastUse = `Last used ${formatRelativeTime(session.lastUsedAt, now)}`;
   return (
     <ListRow

@@ -33,7 +33,7 @@ it('requests no code for a malformed email address', async () => {
 
 it('keeps a wrong code in the field and names the failure', async () => {
   const { api } = await requestCode();
-  api.fail('POST /auth/verify', 400, 'invalidCode');
+  api.failRoute('POST /auth/verify', 400, 'invalidCode');
 
   await submitCode('111111');
 

@@ -1,8 +1,8 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow, GroupItem, SectionHeader } from '../../components';
-import { DAY_LABEL_INTERVAL_MS, formatDay } from '../../formatting/time';
-import { useServerTime } from '../../hooks/useConnection';
+import { formatDay, MINUTE_MS } from '../../formatting/time';
+import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../theme';
 
 interface Props extends ComponentProps<typeof EventRow> {
@@ -11,7 +11,7 @@ interface Props extends ComponentProps<typeof EventRow> {
 }
 
 function DayHeader({ at }: { at: string }): ReactElement {
-  const now = useServerTime(DAY_LABEL_INTERVAL_MS);
+  const now = useServerTime(MINUTE_MS);
   return (
     <View style={styles.dayHeader}>
       <SectionHeader title={formatDay(at, now)} />

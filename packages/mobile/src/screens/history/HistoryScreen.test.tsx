@@ -126,7 +126,7 @@ describe('History', () => {
 
   it('loads the events on Retry after a failure', async () => {
     const { api } = await renderApp({
-      setUp: app => app.api.fail('GET /events', 500, 'internalError'),
+      setUp: app => app.api.failRoute('GET /events', 500, 'internalError'),
     });
     await pressControl('History');
     api.on('GET /events', serveEvents([DISARM]));
@@ -184,7 +184,7 @@ describe('History paging', () => {
 
   it('keeps the list and offers Retry when a page fails', async () => {
     const { api } = await openHistory(buildEvents(60));
-    api.fail('GET /events', 500, 'internalError');
+    api.failRoute('GET /events', 500, 'internalError');
     await loadEarlierPages(1);
 
     expect(screen.getByText('Couldn’t load earlier events')).toBeTruthy();

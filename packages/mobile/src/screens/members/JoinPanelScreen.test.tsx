@@ -56,7 +56,7 @@ describe('Join panel', () => {
 
   it('keeps a refused code and says why', async () => {
     const { api } = await openJoinPanel();
-    api.fail(ACCEPT_ROUTE, 400, 'invalidInvite');
+    api.failRoute(ACCEPT_ROUTE, 400, 'invalidInvite');
     await submitCode('ABCD-EFGH');
 
     expect(screen.getByText(ERROR_MESSAGES.invalidInvite)).toBeTruthy();

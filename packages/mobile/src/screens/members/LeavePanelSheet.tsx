@@ -46,18 +46,18 @@ function LastOwnerSheet({ panel, onClose }: ContentProps): ReactElement {
 function LeaveConfirmation({ panel, onClose }: ContentProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const solelyOwnedPanels = useSolelyOwnedPanels([panel]);
-  const departure = useLeavePanel(panel.id);
+  const leaveMutation = useLeavePanel(panel.id);
 
   function leavePanel(): void {
     // Leaving unmounts this component, which would drop a mutate() callback.
-    departure.mutateAsync().then(
+    leaveMutation.mutateAsync().then(
       () => {
         // An Alarm alert that opened meanwhile must stay.
         if (navigation.isFocused()) {
           navigation.popTo('Tabs', { screen: 'Panels' });
         }
       },
-      // The sheet shows departure.error.
+      // The sheet shows leaveMutation.error.
       () => undefined
     );
   }
@@ -73,8 +73,8 @@ function LeaveConfirmation({ panel, onClose }: ContentProps): ReactElement {
       message="You will no longer get its alarms, see its history, or arm and disarm it from the app. To come back, you need a new invite. If your number is stored, the panel still calls or texts you until an owner clears it."
       confirmLabel="Leave panel"
       onConfirm={leavePanel}
-      isLoading={departure.isPending}
-      error={departure.error && getErrorMessage(departure.error)}
+      isLoading={leaveMutation.isPending}
+      error={leaveMutation.error && getErrorMessage(leaveMutation.error)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildInvite, buildMember, buildOwner } from '../../../test/members';
+import { buildInvite, buildMember, buildOwner } from '../../../test/fixtures';
 import { openPanelScreen } from '../../../test/openPanelScreen';
 import { advanceTime } from '../../../test/render';
 import { pressControl, typeText } from '../../../test/renderApp';
@@ -64,7 +64,7 @@ describe('Members', () => {
 
   it('shows the checklist when the sheet was closed mid-request', async () => {
     const { api } = await openMembers();
-    const respond = api.defer(REMOVE_ROUTE);
+    const respond = api.deferRoute(REMOVE_ROUTE);
     await confirmRemoval();
     await pressControl('Cancel');
     respond();
@@ -150,7 +150,7 @@ describe('Invite', () => {
 
   it('keeps the address when the server refuses it', async () => {
     const { api } = await openMembers();
-    api.fail(INVITE_ROUTE, 409, 'alreadyMember');
+    api.failRoute(INVITE_ROUTE, 409, 'alreadyMember');
     await sendInvite('alex@example.com');
 
     expect(screen.getByText(ERROR_MESSAGES.alreadyMember)).toBeTruthy();

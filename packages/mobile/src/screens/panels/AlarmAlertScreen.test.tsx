@@ -4,24 +4,21 @@ import {
   buildCommand,
   buildEvent,
   buildPanel,
+  INTRUSION,
   PANEL_ID,
 } from '../../../test/fixtures';
 import { createMockPresenter } from '../../../test/pushServer';
 import { advanceTime } from '../../../test/render';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { pressControl, queryHeading, renderApp } from '../../../test/renderApp';
 import { SocketPushService } from '../../platform/push/SocketPushService';
 import type { Notification, Panel, PanelEvent } from '../../services/types';
 
 const BEFORE_ALARM = '2027-01-10T11:00:00.000Z';
 const AFTER_ALARM = '2027-01-10T12:02:00.000Z';
 const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
-const INTRUSION: Notification = {
+const ALARM = {
+  ...INTRUSION,
   id: 'alarm-1',
-  type: 'intrusion',
-  panelId: PANEL_ID,
-  panelName: 'Corner shop',
-  zone: 3,
-  zoneName: 'Kitchen window',
   at: '2027-01-10T12:00:00.000Z',
   timezone: 'Europe/London',
 };
@@ -47,13 +44,9 @@ async function raiseAlarm({
       api.on(COMMANDS_ROUTE, buildCommand({ type: 'disarm' }));
     },
   });
-  app.platform[trigger]({ ...INTRUSION, ...notification });
+  app.platform[trigger]({ ...ALARM, ...notification });
   await advanceTime();
   return app;
-}
-
-function queryHeading(name: string) {
-  return screen.queryByRole('heading', { name });
 }
 
 describe('opening', () => {
@@ -68,7 +61,7 @@ describe('opening', () => {
 
   it('opens at launch for an alarm that is still sounding', async () => {
     const presenter = createMockPresenter();
-    presenter.getLoopingAlarms.mockResolvedValue([INTRUSION]);
+    presenter.getLoopingAlarms.mockResolvedValue([ALARM]);
     const push = new SocketPushService(API_URL, presenter);
 
     await renderApp({
@@ -84,7 +77,7 @@ describe('opening', () => {
     await renderApp({
       setUp({ platform }) {
         jest.spyOn(platform.push, 'onOpen').mockImplementationOnce(listener => {
-          listener(INTRUSION);
+          listener(ALARM);
           return jest.fn();
         });
       },
@@ -95,7 +88,7 @@ describe('opening', () => {
 
   it('opens one alert when an incoming alarm is also tapped', async () => {
     const { platform } = await raiseAlarm();
-    platform.openNotification(INTRUSION);
+    platform.openNotification(ALARM);
 
     await pressControl('Close');
 
@@ -105,7 +98,7 @@ describe('opening', () => {
   it('keeps the alert of another panel below a newer one', async () => {
     const { platform } = await raiseAlarm();
     platform.emitNotification({
-      ...INTRUSION,
+      ...ALARM,
       id: 'alarm-2',
       panelId: 'panel-2',
       zone: 7,
@@ -163,7 +156,7 @@ describe('notification sound', () => {
 
   it('stops for every alarm that the alert showed', async () => {
     const { platform } = await raiseAlarm();
-    platform.emitNotification({ ...INTRUSION, id: 'alarm-2' });
+    platform.emitNotification({ ...ALARM, id: 'alarm-2' });
     await advanceTime();
 
     await pressControl('Close');

@@ -269,7 +269,7 @@ describe('access', () => {
 
   it('explains why the last owner cannot leave', async () => {
     const { api } = await openPanel({ memberCount: 2 });
-    api.fail(`DELETE /panels/${PANEL_ID}/membership`, 409, 'lastOwner');
+    api.failRoute(`DELETE /panels/${PANEL_ID}/membership`, 409, 'lastOwner');
 
     await pressControl('Leave panel');
     await pressControl('Leave panel');

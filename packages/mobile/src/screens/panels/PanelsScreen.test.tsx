@@ -37,7 +37,7 @@ it('polls the panels on pull-to-refresh', async () => {
 
 it('loads the list on Retry after a failure', async () => {
   const { api } = await renderApp({
-    setUp: app => app.api.fail('GET /panels', 500, 'internalError'),
+    setUp: app => app.api.failRoute('GET /panels', 500, 'internalError'),
   });
   await advanceTime(10_000);
   api.on('GET /panels', [buildPanel()]);

@@ -11,8 +11,9 @@ import {
 import { formatPhoneNumber, joinDetails } from '../../../formatting/text';
 import { formatTimestamp } from '../../../formatting/time';
 import { useArming } from '../../../hooks/useArming';
-import { useConnection, useServerClock } from '../../../hooks/useConnection';
+import { useConnection } from '../../../hooks/useConnection';
 import { usePanel } from '../../../hooks/usePanels';
+import { useServerClock } from '../../../hooks/useServerTime';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getErrorMessage } from '../../../services/errors';
 import type { Notification, PanelEvent } from '../../../services/types';

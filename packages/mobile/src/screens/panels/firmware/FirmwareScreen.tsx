@@ -22,7 +22,7 @@ import { getErrorMessage } from '../../../services/errors';
 import type { Panel } from '../../../services/types';
 import { spacing } from '../../../theme';
 import {
-  findUpgradeObstacle,
+  findUpgradeError,
   isUpgradeRunning,
 } from '../../../validation/firmware';
 import { UpgradeProgress } from './UpgradeProgress';
@@ -68,8 +68,8 @@ function FirmwareDetails({ panel }: { panel: Panel }): ReactElement {
   const isDone = panel.firmwareStatus === 'done' && !isAvailable;
 
   // An error is obsolete after a disarm, or once a late answer starts the upgrade.
-  const obstacle = findUpgradeObstacle(panel);
-  useEffect(() => reset(), [obstacle, reset]);
+  const upgradeError = findUpgradeError(panel);
+  useEffect(() => reset(), [upgradeError, reset]);
 
   const footer = isAvailable && !isRunning && (
     <>

@@ -8,9 +8,9 @@ import {
   QueryPlaceholder,
   SectionHeader,
 } from '../../../components';
-import { DAY_LABEL_INTERVAL_MS } from '../../../formatting/time';
-import { useServerTime } from '../../../hooks/useConnection';
+import { MINUTE_MS } from '../../../formatting/time';
 import { useRecentEvents } from '../../../hooks/useEvents';
+import { useServerTime } from '../../../hooks/useServerTime';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Panel } from '../../../services/types';
 
@@ -20,7 +20,7 @@ interface Props {
 
 function RecentEventList({ panel }: Props): ReactElement {
   const { data: events, error, refetch } = useRecentEvents(panel.id);
-  const now = useServerTime(DAY_LABEL_INTERVAL_MS);
+  const now = useServerTime(MINUTE_MS);
   if (events === undefined) {
     return (
       <QueryPlaceholder

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { formatBackupLeft, POWER_ICONS } from '../../../formatting/power';
 import { MINUTE_MS } from '../../../formatting/time';
-import { useServerTime } from '../../../hooks/useConnection';
+import { useServerTime } from '../../../hooks/useServerTime';
 import type { Panel } from '../../../services/types';
 import { spacing, useTheme } from '../../../theme';
 

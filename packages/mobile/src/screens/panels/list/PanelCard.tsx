@@ -5,7 +5,7 @@ import { formatPowerSource, POWER_ICONS } from '../../../formatting/power';
 import { PANEL_STATES, SITE_TYPES } from '../../../formatting/states';
 import { joinDetails } from '../../../formatting/text';
 import { formatRelativeTime } from '../../../formatting/time';
-import { useServerTime } from '../../../hooks/useConnection';
+import { useServerTime } from '../../../hooks/useServerTime';
 import type { Panel } from '../../../services/types';
 import { radius, spacing, useTheme } from '../../../theme';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { needsAttention } from '../../../cache/panelOrder';
 import { ConnectionNotice, LargeTitle } from '../../../components';
 import { formatCount } from '../../../formatting/text';
-import { needsAttention } from '../../../hooks/usePanels';
 import type { Panel } from '../../../services/types';
 import { spacing } from '../../../theme';
 import { AddMenu } from './AddMenu';

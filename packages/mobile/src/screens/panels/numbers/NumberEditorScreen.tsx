@@ -38,7 +38,7 @@ function NumberForm({ navigation, route }: Props): ReactElement {
       label: entry?.label ?? '',
     },
   });
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     setDraft(sortNumbers([...otherEntries, { kind, slot, ...values }]))
   );
 
@@ -47,7 +47,7 @@ function NumberForm({ navigation, route }: Props): ReactElement {
   );
 
   return (
-    <Screen footer={<Button label="Done" onPress={() => void submit()} />}>
+    <Screen footer={<Button label="Done" onPress={() => void submitForm()} />}>
       <TextField
         control={control}
         name="number"
@@ -70,7 +70,7 @@ function NumberForm({ navigation, route }: Props): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       {entry && (
         <ListGroup>

@@ -3,12 +3,12 @@ import { Button, FieldError, Sheet } from '../../../components';
 import { usePanel } from '../../../hooks/usePanels';
 import { usePasswordPrompt } from '../../../hooks/usePasswords';
 import { getErrorMessage } from '../../../services/errors';
+import type { PasswordRequest } from '../../../stores/passwordPrompt';
+import { passwordField } from '../../../validation/fields';
 import { LIMITS } from '../../../validation/limits';
-import { passwordSchema } from '../../../validation/schemas';
 import { PinPad } from './PinPad';
 
 type Prompt = ReturnType<typeof usePasswordPrompt>;
-type PasswordRequest = NonNullable<Prompt['request']>;
 
 function getInstruction(
   reason: PasswordRequest['reason'],
@@ -31,8 +31,8 @@ interface EntryProps extends Omit<Prompt, 'request'> {
 
 function PasswordEntry({
   request,
-  submit,
-  cancel,
+  submitPassword,
+  cancelRequest,
   error,
 }: EntryProps): ReactElement {
   const { panelId, reason } = request;
@@ -45,7 +45,7 @@ function PasswordEntry({
   return (
     <Sheet
       isOpen
-      onClose={cancel}
+      onClose={cancelRequest}
       title="Panel password"
       message={getInstruction(reason, panel?.name ?? 'this panel')}
     >
@@ -59,12 +59,12 @@ function PasswordEntry({
         }
         onDelete={() => setPassword(digits => digits.slice(0, -1))}
         cancelLabel={reason === 'joined' ? 'Skip' : 'Cancel'}
-        onCancel={cancel}
+        onCancel={cancelRequest}
       />
       <Button
         label={isForCommand ? 'Continue' : 'Save password'}
-        isDisabled={!passwordSchema.safeParse(password).success}
-        onPress={() => submit(password)}
+        isDisabled={!passwordField.safeParse(password).success}
+        onPress={() => submitPassword(password)}
       />
     </Sheet>
   );

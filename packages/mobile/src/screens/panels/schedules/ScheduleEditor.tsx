@@ -51,7 +51,7 @@ export function ScheduleEditor({
     resolver: zodResolver(createScheduleFormSchema(otherEntries)),
     defaultValues: entry ?? NEW_ENTRY,
   });
-  const submit = handleSubmit(values => onSave([...otherEntries, values]));
+  const submitForm = handleSubmit(values => onSave([...otherEntries, values]));
   // A conflict is reported on `days`, and a change to any field can resolve it.
   const fieldProps = {
     control,
@@ -128,7 +128,7 @@ export function ScheduleEditor({
           )}
         />
       </View>
-      <Button label="Save" onPress={() => void submit()} />
+      <Button label="Save" onPress={() => void submitForm()} />
       {entry && (
         <Button
           label="Delete entry"

@@ -19,7 +19,7 @@ const CLOSING: ScheduleEntry = {
   enabled: true,
 };
 
-function withIds(entries: ScheduleEntry[]) {
+function addIds(entries: ScheduleEntry[]) {
   return {
     schedules: entries.map((entry, index) => ({
       ...entry,
@@ -31,7 +31,7 @@ function withIds(entries: ScheduleEntry[]) {
 function openSchedules(entries: ScheduleEntry[]) {
   return openPanelScreen('Schedules', {
     setUp({ api }) {
-      api.on(`GET ${PATH}`, withIds(entries));
+      api.on(`GET ${PATH}`, addIds(entries));
       api.on(`PUT ${PATH}`, buildCommand({ type: 'schedules' }));
     },
   });
@@ -99,7 +99,7 @@ it('sends the schedule without a deleted entry', async () => {
 it('says saved after the acknowledgement', async () => {
   const app = await openSchedules([]);
   await addEntry('17:45', ['Monday', 'Sunday']);
-  app.api.on(`GET ${PATH}`, withIds([CLOSING]));
+  app.api.on(`GET ${PATH}`, addIds([CLOSING]));
   await app.resolveCommand('schedules', 'acked');
   expect(screen.getByText('Saved on the panel.')).toBeVisible();
 });

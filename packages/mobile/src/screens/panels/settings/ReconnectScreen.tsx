@@ -37,7 +37,7 @@ function ReconnectForm({
   });
   const { isDirty } = formState;
 
-  const submit = handleSubmit(async values => {
+  const submitForm = handleSubmit(async values => {
     setSimNumber(values.simNumber);
     setIsReconnected((await pairing.send(values)) !== null);
   });
@@ -64,7 +64,9 @@ function ReconnectForm({
     );
   }
   return (
-    <Screen footer={<Button label="Reconnect" onPress={() => void submit()} />}>
+    <Screen
+      footer={<Button label="Reconnect" onPress={() => void submitForm()} />}
+    >
       {pairing.error ? (
         <Banner tone="danger" message={getErrorMessage(pairing.error)} />
       ) : (
@@ -85,7 +87,7 @@ function ReconnectForm({
         name="password"
         hint="The 4 to 6 digits that you use on the keypad."
 
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <DiscardGuard hasChanges={isDirty} />
     </Screen>

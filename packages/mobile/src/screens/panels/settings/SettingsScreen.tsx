@@ -33,13 +33,14 @@ function SettingsForm({
   navigation,
   route,
 }: Props & { panel: Panel }): ReactElement {
-  const { form, status, error, hasChanges, submit } = useSettingsForm(panel);
+  const { form, status, error, hasChanges, submitForm } =
+    useSettingsForm(panel);
   const { control, setValue } = form;
   const panelId = panel.id;
 
   function saveSettings(): void {
     Keyboard.dismiss();
-    submit();
+    submitForm();
   }
 
   useHeaderButton({

@@ -10,7 +10,7 @@ export type SettingsFormValues = z.input<typeof settingsFormSchema>;
 
 interface SettingsForm extends Omit<PanelSave<PanelSettings>, 'save'> {
   form: UseFormReturn<SettingsFormValues, unknown, PanelSettings>;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 function getSettings(panel: Panel): PanelSettings {
@@ -60,5 +60,9 @@ export function useSettingsForm(panel: Panel): SettingsForm {
     onSaved: () => form.reset(values, { keepDirtyValues: false }),
   });
 
-  return { ...saveState, form, submit: () => void form.handleSubmit(save)() };
+  return {
+    ...saveState,
+    form,
+    submitForm: () => void form.handleSubmit(save)(),
+  };
 }

@@ -6,12 +6,12 @@ import type { Presentation } from '../../../formatting/states';
 import { formatCount } from '../../../formatting/text';
 import type { AlarmReport } from '../../../hooks/useAlarmChecks';
 
-interface VerdictDescription extends Presentation {
+interface StatusDescription extends Presentation {
   message: string;
 }
 
-/** Replaces any verdict: a lost test push outweighs the checks. */
-export const LOST_TEST_VERDICT: VerdictDescription = {
+/** Replaces any overall status after a test push has timed out. */
+export const TEST_TIMEOUT_DESCRIPTION: StatusDescription = {
   icon: BellOff,
   tone: 'warning',
   label: 'This phone may not wake you',
@@ -19,11 +19,11 @@ export const LOST_TEST_VERDICT: VerdictDescription = {
 };
 
 /** `summary` is short enough for the value of a list row. */
-export function describeVerdict({
-  verdict,
+export function describeOverallStatus({
+  overallStatus,
   failedCount,
-}: AlarmReport): VerdictDescription & { summary: string } {
-  switch (verdict) {
+}: AlarmReport): StatusDescription & { summary: string } {
+  switch (overallStatus) {
     case 'ready':
       return {
         icon: BellRing,

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, GradientBackground, Text } from '../../../components';
 import type { AlarmReport } from '../../../hooks/useAlarmChecks';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useTestAlarm } from '../../../hooks/useNotifications';
+import { useTestAlarm } from '../../../hooks/useTestAlarm';
 import { getErrorMessage, hasErrorCode } from '../../../services/errors';
 import { gradients, onGradient, radius, spacing } from '../../../theme';
-import { describeVerdict, LOST_TEST_VERDICT } from './describeVerdict';
+import {
+  describeOverallStatus,
+  TEST_TIMEOUT_DESCRIPTION,
+} from './describeOverallStatus';
 
 interface ResultProps {
   durationMs: number;
@@ -37,16 +40,22 @@ function TestResult({
   );
 }
 
-/** Answers "will this phone wake me?" and runs the test that proves it. */
-export function VerdictCard({ report }: { report: AlarmReport }): ReactElement {
+/** The overall status of the checks, with the button for a test alarm. */
+export function OverallStatusCard({
+  report,
+}: {
+  report: AlarmReport;
+}): ReactElement {
   const { mutate, isPending, data: result, error } = useTestAlarm();
-  const isTestLost = hasErrorCode(error, 'testAlarmTimedOut');
+  const hasTestTimedOut = hasErrorCode(error, 'testAlarmTimedOut');
   const {
     icon: Icon,
     tone,
     label,
     message,
-  } = isTestLost ? LOST_TEST_VERDICT : describeVerdict(report);
+  } = hasTestTimedOut
+    ? TEST_TIMEOUT_DESCRIPTION
+    : describeOverallStatus(report);
   const accent = onGradient.accents[tone];
   useAnnouncement(label);
 
