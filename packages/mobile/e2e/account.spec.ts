@@ -93,7 +93,7 @@ test('signs out a lost phone at once from Signed-in phones', async ({
 });
 
 test.describe('Alarm check', () => {
-  test('delivers a test alarm, shows its duration and adds no event', async ({
+  test('delivers a test alarm and shows its duration', async ({
     openPhone,
     owner,
     panel,
@@ -110,6 +110,21 @@ test.describe('Alarm check', () => {
     await expect(
       phone.getText(/^Test alarm arrived in [\d.]+ s$/)
     ).toBeVisible();
+  });
+
+  test('adds no event for a test alarm', async ({
+    openPhone,
+    owner,
+    panel,
+  }) => {
+    const phone = await openPhone({ session: owner, panels: [panel] });
+    await phone.openTab('Account');
+    await phone.openRows('Alarm check, Ready');
+
+    await phone.pressButton('Send a test alarm');
+    await expect(phone.getText('This is only a test')).toBeVisible();
+    await phone.pressButton('Done');
+
     expect(await readBody(owner.api.GET('/events'))).toMatchObject({
       items: [],
     });

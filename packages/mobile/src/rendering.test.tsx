@@ -33,10 +33,9 @@ async function changePanel(
   changes: Partial<Panel>
 ) {
   textRender.mockClear();
-  platform.emitServerEvent('panel.changed', {
-    panel: buildPanel({ ...PANELS[index], ...changes, revision: 2 }),
-    serverTime: new Date().toISOString(),
-  });
+  platform.emitPanelChange(
+    buildPanel({ ...PANELS[index], ...changes, revision: 2 })
+  );
   await advanceTime();
 }
 

@@ -1,9 +1,10 @@
 // Answers the app's HTTP requests in place of the server.
 
 import type { ErrorCode, PanelEvent } from '../src/services/types';
-import { buildUser } from './fixtures';
+import { buildUser, PANEL_ID } from './fixtures';
 
 export const API_URL = 'https://api.wardline.test';
+export const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 
 export interface RecordedRequest {
   /** Method and path, such as `GET /panels/panel-1`. */

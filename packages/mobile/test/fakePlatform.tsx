@@ -11,7 +11,7 @@ import type {
   PushService,
   TimePickerProps,
 } from '../src/platform/types';
-import type { Notification, ServerEvents } from '../src/services/types';
+import type { Notification, Panel, ServerEvents } from '../src/services/types';
 
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
@@ -114,6 +114,8 @@ export function createFakePlatform() {
       name: Name,
       payload: ServerEvents[Name]
     ) => emit(name, payload),
+    emitPanelChange: (panel: Panel) =>
+      emit('panel.changed', { panel, serverTime: new Date().toISOString() }),
     emitNotification: (value: Notification) => emit('message', value),
     openNotification: (value: Notification) => emit('open', value),
     setAppState: (state: AppStateStatus) => emit('appState.change', state),

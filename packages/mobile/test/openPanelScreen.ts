@@ -23,8 +23,7 @@ export async function openPanelScreen(
     ...app,
     async changePanel(changes: Partial<Panel>) {
       panel = { ...panel, ...changes, revision: panel.revision + 1 };
-      const serverTime = new Date().toISOString();
-      app.platform.emitServerEvent('panel.changed', { panel, serverTime });
+      app.platform.emitPanelChange(panel);
       await advanceTime();
     },
     async resolveCommand(type: CommandType, status: Command['status']) {

@@ -1,5 +1,5 @@
 // Cached events. The phone stores the latest across all panels and the last
-// few of each quiet panel. A list keeps its pages only while it is on screen.
+// few of each low-activity panel. A list keeps its pages only while on screen.
 
 import type {
   InfiniteData,
@@ -47,7 +47,10 @@ function flattenPages({ pages }: { pages: EventPage[] }): PanelEvent[] {
 }
 
 /** True when other panels have displaced its recent events from `latest`. */
-export function isQuietPanel(latest: EventPage, panelId: string): boolean {
+export function isLowActivityPanel(
+  latest: EventPage,
+  panelId: string
+): boolean {
   const events = latest.items.filter(event => event.panelId === panelId);
   return latest.nextCursor !== null && events.length < RECENT_EVENT_COUNT;
 }
@@ -58,7 +61,7 @@ function getStoredPages(
 ): EventPage[] {
   const latest = queryClient.getQueryData<EventPage>(queryKeys.latestEvents);
   const panelPage =
-    latest && panelId && isQuietPanel(latest, panelId)
+    latest && panelId && isLowActivityPanel(latest, panelId)
       ? queryClient.getQueryData<EventPage>(
           getPanelResourceKey(panelId, 'events')
         )

@@ -41,10 +41,7 @@ function renderCache() {
 type CacheApp = Awaited<ReturnType<typeof renderCache>>;
 
 async function emitPanel({ platform }: TestApp, overrides: Partial<Panel>) {
-  platform.emitServerEvent('panel.changed', {
-    panel: buildPanel(overrides),
-    serverTime: new Date().toISOString(),
-  });
+  platform.emitPanelChange(buildPanel(overrides));
   await advanceTime();
 }
 

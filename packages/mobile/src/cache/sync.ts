@@ -14,7 +14,7 @@ import {
 } from './eventCache';
 import { refreshQueries, subscribeToFetchResults } from './queryClient';
 import { getCommandKey, getPanelResourceKey, queryKeys } from './queryKeys';
-import { prefetchQuietPanelEvents } from './quietPanels';
+import { prefetchLowActivityPanelEvents } from './lowActivityPanels';
 
 export const POLL_INTERVAL_MS = 5_000;
 
@@ -150,7 +150,7 @@ export function startSync(scope: SessionScope, token: string): Unsubscribe {
       scope.connection.setState({ isPanelListCurrent: isSuccess })
     ),
     ...observeOfflineData(scope),
-    ...prefetchQuietPanelEvents(scope),
+    ...prefetchLowActivityPanelEvents(scope),
     pollUnlessLive(scope),
     subscribeToForeground(registerPush),
   ];

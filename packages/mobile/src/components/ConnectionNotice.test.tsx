@@ -68,10 +68,7 @@ it('keeps the time of a stale list when one panel changes', async () => {
   app.api.deferRoute('GET /panels');
   await returnToForeground(app);
 
-  app.platform.emitServerEvent('panel.changed', {
-    panel: buildPanel({ revision: 2 }),
-    serverTime: new Date().toISOString(),
-  });
+  app.platform.emitPanelChange(buildPanel({ revision: 2 }));
   await advanceTime();
 
   expect(screen.getByText(NOTICE)).toHaveTextContent(/12:00/);

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { COMMANDS_ROUTE } from '../../test/fakeApi';
 import { buildCommand, buildPanel, PANEL_ID } from '../../test/fixtures';
 import {
   advanceTime,
@@ -13,7 +14,6 @@ import { useArming } from './useArming';
 import { usePanel } from './usePanels';
 import { usePasswordPrompt } from './usePasswords';
 
-const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 const COMMAND_TIMEOUT_MS = 60_000;
 
 async function renderArming({
@@ -134,12 +134,19 @@ describe('following a command', () => {
     });
   });
 
-  it('reports a silent panel and resends nothing', async () => {
+  it('reports a timeout when the panel does not answer', async () => {
     const app = await renderArming();
     await app.sendCommand();
     await app.emitCommand({ status: 'timedOut' });
     await advanceTime(COMMAND_TIMEOUT_MS);
     expect(app.result.current.error?.code).toBe('timedOut');
+  });
+
+  it('resends nothing after a timeout', async () => {
+    const app = await renderArming();
+    await app.sendCommand();
+    await app.emitCommand({ status: 'timedOut' });
+    await advanceTime(COMMAND_TIMEOUT_MS);
     expect(app.getBodies()).toHaveLength(1);
   });
 
@@ -153,12 +160,23 @@ describe('following a command', () => {
 });
 
 describe('the password', () => {
-  it('is requested and stored when missing', async () => {
+  it('is requested when missing', async () => {
     const app = await renderArming({ hasPassword: false });
     await app.sendCommand();
     expect(app.result.current.prompt.request?.reason).toBe('missing');
+  });
+
+  it('is sent after it is entered', async () => {
+    const app = await renderArming({ hasPassword: false });
+    await app.sendCommand();
     await app.enterPassword('0123');
     expect(app.getBodies()).toEqual([{ type: 'arm', commandText: '0123 ARM' }]);
+  });
+
+  it('is stored after it is entered', async () => {
+    const app = await renderArming({ hasPassword: false });
+    await app.sendCommand();
+    await app.enterPassword('0123');
     expect(app.platform.secureStore.entries.get(PASSWORDS_KEY)).toContain(
       '0123'
     );
@@ -176,11 +194,17 @@ describe('the password', () => {
     });
   });
 
-  it('is discarded and requested again when the panel rejects it', async () => {
+  it('is discarded when the panel rejects it', async () => {
     const app = await renderArming();
     await app.sendCommand();
     await app.emitCommand({ status: 'failed', error: 'wrongPassword' });
     expect(app.platform.secureStore.entries.get(PASSWORDS_KEY)).toBe('{}');
+  });
+
+  it('is requested again when the panel rejects it', async () => {
+    const app = await renderArming();
+    await app.sendCommand();
+    await app.emitCommand({ status: 'failed', error: 'wrongPassword' });
     expect(app.result.current.prompt.request?.reason).toBe('rejected');
 
     app.api.on(COMMANDS_ROUTE, buildCommand({ id: 'command-2' }));

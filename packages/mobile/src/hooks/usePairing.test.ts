@@ -45,10 +45,15 @@ it('sends the password only inside the command text', async () => {
   });
 });
 
-it('stores the panel and its password after the acknowledgement', async () => {
-  const { result, platform, resolvePairing } = await startPairing();
+it('stores the panel after the acknowledgement', async () => {
+  const { result, resolvePairing } = await startPairing();
   await resolvePairing({ status: 'acked', panelId: PANEL_ID });
   expect(result.current.panel).toEqual(buildPanel());
+});
+
+it('stores the password after the acknowledgement', async () => {
+  const { platform, resolvePairing } = await startPairing();
+  await resolvePairing({ status: 'acked', panelId: PANEL_ID });
   expect(platform.secureStore.entries.get(PASSWORDS_KEY)).toContain('0888');
 });
 

@@ -171,12 +171,16 @@ describe('when the secure store cannot be read', () => {
     platform.secureStore.getItem.mockRejectedValueOnce(new Error('Locked'));
   }
 
-  it('reports the failure and erases nothing', async () => {
-    const { result, platform } = await renderSession(lockKeystoreOnce);
+  it('reports the failure', async () => {
+    const { result } = await renderSession(lockKeystoreOnce);
     expect(result.current.session).toMatchObject({
       status: 'unavailable',
       error: { code: 'secureStorage' },
     });
+  });
+
+  it('does not sign out', async () => {
+    const { platform } = await renderSession(lockKeystoreOnce);
     expect(platform.secureStore.clear).not.toHaveBeenCalled();
     expect(platform.push.unregister).not.toHaveBeenCalled();
   });

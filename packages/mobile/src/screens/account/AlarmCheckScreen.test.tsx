@@ -151,6 +151,12 @@ describe('Alarm check on an iPhone', () => {
 
     expect(screen.getByText('A closed app gets no alarms')).toBeTruthy();
     expect(screen.getByText(/An email follows after 30 seconds/)).toBeTruthy();
+  });
+
+  it('is not ready although every check passes', async () => {
+    await openAlarmCheck(configureIphone);
+
+    expect(screen.getByText('A closed app gets no alarms')).toBeTruthy();
     expect(screen.queryByText(READY)).toBeNull();
   });
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { API_URL } from '../../../test/fakeApi';
+import { API_URL, COMMANDS_ROUTE } from '../../../test/fakeApi';
 import {
   buildCommand,
   buildEvent,
   buildPanel,
   INTRUSION,
-  PANEL_ID,
 } from '../../../test/fixtures';
 import { createMockPresenter } from '../../../test/pushServer';
 import { advanceTime } from '../../../test/render';
@@ -15,7 +14,6 @@ import type { Notification, Panel, PanelEvent } from '../../services/types';
 
 const BEFORE_ALARM = '2027-01-10T11:00:00.000Z';
 const AFTER_ALARM = '2027-01-10T12:02:00.000Z';
-const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 const ALARM = {
   ...INTRUSION,
   id: 'alarm-1',
@@ -116,7 +114,13 @@ describe('opening', () => {
     expect(queryHeading('Tamper')).toBeOnTheScreen();
   });
 
-  it('marks a test alarm and offers no Disarm', async () => {
+  it('titles a test alarm as such', async () => {
+    await raiseAlarm({ notification: { type: 'test', panelId: null } });
+
+    expect(queryHeading('Test alarm')).toBeOnTheScreen();
+  });
+
+  it('offers no Disarm for a test alarm', async () => {
     await raiseAlarm({ notification: { type: 'test', panelId: null } });
 
     expect(queryHeading('Test alarm')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { COMMANDS_ROUTE } from '../../../test/fakeApi';
 import {
   buildCommand,
   buildEvent,
@@ -10,7 +11,6 @@ import { pressControl, renderApp } from '../../../test/renderApp';
 import type { Panel } from '../../services/types';
 import * as progressMessage from './arming/useProgressMessage';
 
-const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 const OWNER_LINKS = /^(Settings|Schedules|Numbers|Members|Firmware)/;
 
 async function openPanel(overrides: Partial<Panel> = {}, hasPassword = true) {
@@ -222,10 +222,15 @@ describe('status', () => {
     expect(screen.getByText(/battery may be flat/)).toBeOnTheScreen();
   });
 
-  it('names the actor and the zone of recent events', async () => {
+  it('names the actor of a recent event', async () => {
     await openPanel({ zones: [{ zone: 3, name: 'Kitchen window' }] });
 
     expect(screen.getByText('Disarmed by Sam')).toBeOnTheScreen();
+  });
+
+  it('names the zone of a recent event', async () => {
+    await openPanel({ zones: [{ zone: 3, name: 'Kitchen window' }] });
+
     expect(screen.getByText('Zone 3 · Kitchen window')).toBeOnTheScreen();
   });
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildCommand, PANEL_ID } from '../../../../test/fixtures';
+import { COMMANDS_ROUTE } from '../../../../test/fakeApi';
+import { buildCommand } from '../../../../test/fixtures';
 import { openPanelScreen } from '../../../../test/openPanelScreen';
 import { pressControl } from '../../../../test/renderApp';
 import type { Panel } from '../../../services/types';
 
-const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 const DISARM_FIRST = 'Disarm the panel before upgrading.';
 
 function openFirmware(panel: Partial<Panel> = {}) {

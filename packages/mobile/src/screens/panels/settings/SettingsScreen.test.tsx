@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { COMMANDS_ROUTE } from '../../../../test/fakeApi';
 import { buildCommand, buildPanel, PANEL_ID } from '../../../../test/fixtures';
 import { openPanelScreen } from '../../../../test/openPanelScreen';
 import { advanceTime } from '../../../../test/render';
 import { pressControl, typeText } from '../../../../test/renderApp';
 
-const COMMANDS_ROUTE = `POST /panels/${PANEL_ID}/commands`;
 const EXIT_DELAY = 'Exit delay (seconds)';
 const ENTRY_DELAY = 'Entry delay (seconds)';
 const SAVED = 'Saved on the panel.';

@@ -11,10 +11,13 @@ import { useRecentEvents } from '../hooks/useEvents';
 import { usePanels } from '../hooks/usePanels';
 import { LATEST_EVENT_COUNT } from './eventCache';
 import { CACHE_KEY } from './persistence';
-import { MAX_QUIET_PANEL_COUNT, QUIET_PANEL_EVENT_COUNT } from './quietPanels';
+import {
+  MAX_LOW_ACTIVITY_PANEL_COUNT,
+  LOW_ACTIVITY_PANEL_EVENT_COUNT,
+} from './lowActivityPanels';
 import { POLL_INTERVAL_MS } from './sync';
 
-const BUSY_PANEL_ID = 'busy';
+const HIGH_ACTIVITY_PANEL_ID = 'high-activity';
 
 function buildEvents(panelId: string, count: number) {
   return Array.from({ length: count }, (_, index) =>
@@ -22,13 +25,13 @@ function buildEvents(panelId: string, count: number) {
   );
 }
 
-/** The busy panel's events are newer than those of every quiet panel. */
-async function launchApp(quietPanelIds = [PANEL_ID]) {
+/** The high-activity panel's events are newer than those of all other panels. */
+async function launchApp(lowActivityPanelIds = [PANEL_ID]) {
   const events = [
-    ...buildEvents(BUSY_PANEL_ID, 10_000),
-    ...quietPanelIds.flatMap(id => buildEvents(id, 50)),
+    ...buildEvents(HIGH_ACTIVITY_PANEL_ID, 10_000),
+    ...lowActivityPanelIds.flatMap(id => buildEvents(id, 50)),
   ];
-  const panels = [BUSY_PANEL_ID, ...quietPanelIds].map(id =>
+  const panels = [HIGH_ACTIVITY_PANEL_ID, ...lowActivityPanelIds].map(id =>
     buildPanel({ id })
   );
   const app = await renderHookWithData(usePanels, {
@@ -57,7 +60,7 @@ function countPanelRequests({ api }: TestApp) {
     .length;
 }
 
-it('shows a quiet panel’s recent events after an offline start', async () => {
+it('shows a low-activity panel’s recent events after an offline start', async () => {
   const app = await launchApp();
 
   expect(await readEventsOffline(app)).toEqual(buildEvents(PANEL_ID, 5));
@@ -78,7 +81,7 @@ it('replaces the stored events when their actor name changes', async () => {
 it('does not fetch them again for another panel’s event', async () => {
   const app = await launchApp();
 
-  const event = buildEvent({ panelId: BUSY_PANEL_ID });
+  const event = buildEvent({ panelId: HIGH_ACTIVITY_PANEL_ID });
   app.platform.emitServerEvent('event.created', event);
   await advanceTime();
 
@@ -101,6 +104,7 @@ it('bounds the stored events for 200 panels with 20,000 events', async () => {
 
   const storedCache = platform.storage.entries.get(CACHE_KEY);
   expect(storedCache?.match(/"event-/g)).toHaveLength(
-    LATEST_EVENT_COUNT + MAX_QUIET_PANEL_COUNT * QUIET_PANEL_EVENT_COUNT
+    LATEST_EVENT_COUNT +
+      MAX_LOW_ACTIVITY_PANEL_COUNT * LOW_ACTIVITY_PANEL_EVENT_COUNT
   );
 });
