@@ -38,7 +38,7 @@ function createCommand(type, fields = {}) {
 }
 
 async function createInvite({ owner, panel }, email) {
-  return owner.call(`POST ${panel.path}/invites`, { email });
+  return owner.callApi(`POST ${panel.path}/invites`, { email });
 }
 
 /**
@@ -58,7 +58,7 @@ export const ROUTES = [
     PUBLIC,
     signInSchema,
     async ({ environment, owner }) => {
-      const challenge = await owner.call('POST /auth/code', {
+      const challenge = await owner.callApi('POST /auth/code', {
         email: 'new@example.com',
       });
       return {
@@ -75,7 +75,7 @@ export const ROUTES = [
     'DELETE /account/sessions/{id}',
     SAME_USER,
     undefined,
-    async ({ owner }) => (await owner.call('GET /account/sessions'))[0],
+    async ({ owner }) => (await owner.callApi('GET /account/sessions'))[0],
   ],
   ['POST /account/test-alarm', SIGNED_IN, testAlarmSchema],
   ['GET /panels', SIGNED_IN, panelSchema.array()],

@@ -75,7 +75,10 @@ it.for(ROUTES)(
         /{(\w+)}/g,
         (_, name) => parameters[name]
       );
-      const response = await caller.request(`${method} ${path}?${query}`, body);
+      const response = await caller.sendRequest(
+        `${method} ${path}?${query}`,
+        body
+      );
 
       expect(getOutcome(response), callerName).toBe(
         refusals[callerName] ?? getDocumentedStatus(method, pathPattern)
@@ -117,7 +120,7 @@ it("ignores a settings payload in a member's arm command", async ({
 it.for(['Bearer unknown', 'Bearer', 'Basic dXNlcg=='])(
   'answers 401 to the authorization "%s"',
   async (authorization, { anonymous }) => {
-    const response = await anonymous.request('GET /panels', undefined, {
+    const response = await anonymous.sendRequest('GET /panels', undefined, {
       authorization,
     });
 

@@ -9,9 +9,9 @@ import {
 } from '../support/fixtures.js';
 
 it('stores a display name without the spaces around it', async ({ owner }) => {
-  await owner.call('PATCH /account', { displayName: ' Zoë 🙂 ' });
+  await owner.callApi('PATCH /account', { displayName: ' Zoë 🙂 ' });
 
-  expect(await owner.call('GET /account')).toMatchObject({
+  expect(await owner.callApi('GET /account')).toMatchObject({
     displayName: 'Zoë 🙂',
   });
 });
@@ -25,8 +25,8 @@ describe('the deletion of an account', () => {
     panel,
   }) => {
     const { id, email } = member.account;
-    await owner.call(`PATCH ${panel.path}/members/${id}`, { role: 'owner' });
-    await member.call(`POST ${panel.path}/invites`, {
+    await owner.callApi(`PATCH ${panel.path}/members/${id}`, { role: 'owner' });
+    await member.callApi(`POST ${panel.path}/invites`, {
       email: 'new@example.com',
     });
     await member.sendCommand(panel, 'arm');
@@ -34,15 +34,15 @@ describe('the deletion of an account', () => {
     const ownPanel = await member.pairPanel({ simNumber: SECOND_SIM_NUMBER });
     await ownPanel.raiseAlarm();
     const otherPanel = await nonMember.pairPanel({ simNumber: '+31687654323' });
-    await nonMember.call(`POST ${otherPanel.path}/invites`, { email });
-    await member.call('POST /panels', {
+    await nonMember.callApi(`POST ${otherPanel.path}/invites`, { email });
+    await member.callApi('POST /panels', {
       ...PAIR_REQUEST,
       simNumber: '+31687654324',
     });
-    await member.call('POST /account/test-alarm');
-    await member.call('POST /auth/code', { email });
+    await member.callApi('POST /account/test-alarm');
+    await member.callApi('POST /auth/code', { email });
 
-    await member.call('DELETE /account');
+    await member.callApi('DELETE /account');
 
     expect(JSON.stringify(await environment.dumpTables())).not.toMatch(
       new RegExp(`${id}|${email}|"Member"`)
@@ -51,12 +51,12 @@ describe('the deletion of an account', () => {
 
   it('invalidates the token of each phone', async ({ environment, owner }) => {
     const secondPhone = await TestPhone.signIn(environment, 'Owner');
-    await owner.call('DELETE /account');
+    await owner.callApi('DELETE /account');
 
-    expect(getOutcome(await owner.request('GET /panels'))).toBe(
+    expect(getOutcome(await owner.sendRequest('GET /panels'))).toBe(
       '401 unauthorized'
     );
-    expect(getOutcome(await secondPhone.request('GET /panels'))).toBe(
+    expect(getOutcome(await secondPhone.sendRequest('GET /panels'))).toBe(
       '401 unauthorized'
     );
   });
@@ -65,7 +65,7 @@ describe('the deletion of an account', () => {
     const socket = await (
       await TestPhone.signIn(environment, 'Owner')
     ).connectSocket();
-    await owner.call('DELETE /account');
+    await owner.callApi('DELETE /account');
 
     expect(socket.getPayloads('session.revoked')).toHaveLength(1);
     expect(socket.isConnected).toBe(false);
@@ -78,9 +78,9 @@ describe('the deletion of an account', () => {
     panel,
   }) => {
     await panel.raiseAlarm();
-    await owner.call('DELETE /account');
+    await owner.callApi('DELETE /account');
 
-    expect(await member.call('GET /panels')).toEqual([]);
+    expect(await member.callApi('GET /panels')).toEqual([]);
     expect(await environment.dumpTables()).toMatchObject({
       panels: [],
       events: [],
@@ -93,7 +93,7 @@ describe('the deletion of an account', () => {
     member,
     panel,
   }) => {
-    await member.call('DELETE /account');
+    await member.callApi('DELETE /account');
 
     expect(await owner.getPanel(panel)).toMatchObject({ memberCount: 1 });
   });
@@ -103,10 +103,10 @@ describe('the deletion of an account', () => {
     owner,
   }) => {
     await owner.pairPanel();
-    await owner.call('DELETE /account');
+    await owner.callApi('DELETE /account');
 
     const phone = await TestPhone.signIn(environment, 'Owner');
-    expect(await phone.call('GET /panels')).toEqual([]);
+    expect(await phone.callApi('GET /panels')).toEqual([]);
   });
 
   it('cancels a pairing in flight', async ({ environment, owner }) => {
@@ -115,9 +115,9 @@ describe('the deletion of an account', () => {
       password: PASSWORD,
     });
     const reports = await environment.holdReports(() =>
-      owner.call('POST /panels', PAIR_REQUEST)
+      owner.callApi('POST /panels', PAIR_REQUEST)
     );
-    await owner.call('DELETE /account');
+    await owner.callApi('DELETE /account');
     await environment.deliverTexts(reports);
 
     expect(await environment.dumpTables()).toMatchObject({ panels: [] });
@@ -133,8 +133,8 @@ describe('the deletion of an account', () => {
     async ([route, body], { environment, owner }) => {
       const responses = await environment.runConcurrently(
         [
-          () => owner.request('DELETE /account'),
-          () => owner.request(route, body),
+          () => owner.sendRequest('DELETE /account'),
+          () => owner.sendRequest(route, body),
         ],
         'sessions'
       );

@@ -94,7 +94,7 @@ it("shows the user's current display name", async ({
   panel,
 }) => {
   await member.sendCommand(panel, 'arm');
-  await member.call('PATCH /account', { displayName: 'Renamed' });
+  await member.callApi('PATCH /account', { displayName: 'Renamed' });
 
   expect(await owner.listEvents()).toMatchObject([{ actorName: 'Renamed' }]);
 });
@@ -105,7 +105,7 @@ it('keeps the event without the name when the account is deleted', async ({
   panel,
 }) => {
   await member.sendCommand(panel, 'arm');
-  await member.call('DELETE /account');
+  await member.callApi('DELETE /account');
 
   expect(await owner.listEvents()).toMatchObject([
     { type: 'armed', actorName: null },
@@ -118,7 +118,7 @@ it('tells open phones to fetch the history again when an account is deleted', as
   panel,
 }) => {
   const socket = await owner.connectSocket();
-  await member.call('DELETE /account');
+  await member.callApi('DELETE /account');
 
   expect(socket.getPayloads('panel.invalidated')).toContainEqual({
     panelId: panel.id,

@@ -22,7 +22,7 @@ describe('an unacknowledged intrusion', () => {
     owner,
     panel,
   }) => {
-    await owner.call(`PUT ${panel.path}/zones`, {
+    await owner.callApi(`PUT ${panel.path}/zones`, {
       zones: [{ zone: 3, name: 'Kitchen window' }],
     });
     await panel.raiseAlarm(3);
@@ -68,7 +68,7 @@ describe('an unacknowledged intrusion', () => {
     owner,
     panel,
   }) => {
-    await owner.call('POST /auth/sign-out');
+    await owner.callApi('POST /auth/sign-out');
     await panel.raiseAlarm();
     await environment.advanceTime(30);
 
@@ -223,7 +223,7 @@ it('emails lowBackup to owners only', async ({
 
 it('emails offline to owners only', async ({ environment, owner, member }) => {
   environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-  await member.call('POST /status-polls', {});
+  await member.callApi('POST /status-polls', {});
   await environment.advanceTime(10 * SECONDS_PER_MINUTE);
   await environment.advanceTime(30);
 

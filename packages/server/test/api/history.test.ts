@@ -9,10 +9,12 @@ async function addEvents(environment, panel, count) {
 }
 
 async function listPages(phone, query) {
-  const pages = [await phone.call(`GET /events?${query}`)];
+  const pages = [await phone.callApi(`GET /events?${query}`)];
   while (pages.at(-1).nextCursor)
     pages.push(
-      await phone.call(`GET /events?${query}&cursor=${pages.at(-1).nextCursor}`)
+      await phone.callApi(
+        `GET /events?${query}&cursor=${pages.at(-1).nextCursor}`
+      )
     );
   return pages.map(({ items }) => items);
 }
@@ -83,7 +85,7 @@ describe('with two panels', () => {
     panel,
   }) => {
     const events = await owner.listEvents();
-    const { nextCursor } = await owner.call('GET /events?limit=5');
+    const { nextCursor } = await owner.callApi('GET /events?limit=5');
     await addEvents(environment, panel, 2);
 
     expect(await owner.listEvents(`cursor=${nextCursor}`)).toEqual(

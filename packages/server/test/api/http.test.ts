@@ -11,7 +11,7 @@ describe('a response', () => {
   it.for(['/health', '/panels', '/unknown'])(
     'for %s has the security headers',
     async (path, { anonymous }) => {
-      const { headers } = await anonymous.request(`GET ${path}`);
+      const { headers } = await anonymous.sendRequest(`GET ${path}`);
 
       expect(headers).toMatchObject({
         'strict-transport-security': expect.stringContaining('max-age='),
@@ -24,7 +24,7 @@ describe('a response', () => {
   it.for(['/health', '/panels', '/unknown', '/%zz'])(
     "for %s has the server's time and forbids caching",
     async (path, { anonymous }) => {
-      const { headers } = await anonymous.request(`GET ${path}`);
+      const { headers } = await anonymous.sendRequest(`GET ${path}`);
 
       expect(headers).toMatchObject({
         'x-server-time': START_TIME.toISOString(),
@@ -35,7 +35,7 @@ describe('a response', () => {
 });
 
 it('answers 404 for an unknown route', async ({ anonymous }) => {
-  expect(getOutcome(await anonymous.request('GET /unknown'))).toBe(
+  expect(getOutcome(await anonymous.sendRequest('GET /unknown'))).toBe(
     '404 notFound'
   );
 });
@@ -48,7 +48,7 @@ it.for([
   async ([byteCount, expected], { owner }) => {
     const body = '{"displayName":"Name"}'.padEnd(byteCount);
 
-    const response = await owner.request('PATCH /account', body, {
+    const response = await owner.sendRequest('PATCH /account', body, {
       'Content-Type': 'application/json',
     });
     expect(getOutcome(response)).toBe(expected);
@@ -58,9 +58,13 @@ it.for([
 it.for(['text/plain', 'application/x-www-form-urlencoded'])(
   'answers 400 to a body of type %s',
   async (contentType, { owner }) => {
-    const response = await owner.request('PATCH /account', 'displayName=Name', {
-      'Content-Type': contentType,
-    });
+    const response = await owner.sendRequest(
+      'PATCH /account',
+      'displayName=Name',
+      {
+        'Content-Type': contentType,
+      }
+    );
 
     expect(getOutcome(response)).toBe('400 validationFailed body');
   }
@@ -73,7 +77,7 @@ it.for([
 ])(
   'answers %s with %s when a JSON body is empty',
   async ([route, expected], { owner }) => {
-    const response = await owner.request(route, undefined, {
+    const response = await owner.sendRequest(route, undefined, {
       'Content-Type': 'application/json',
     });
 
@@ -91,7 +95,7 @@ it.for([
   async ([CORS_ORIGINS, expected], { environment, anonymous }) => {
     await environment.restartServer({ CORS_ORIGINS });
 
-    const { headers } = await anonymous.request('GET /health', undefined, {
+    const { headers } = await anonymous.sendRequest('GET /health', undefined, {
       Origin: 'https://app.example',
     });
     expect(headers['access-control-allow-origin']).toBe(expected);
@@ -101,7 +105,7 @@ it.for([
 describe('X-Forwarded-For', () => {
   function requestTwoCodes(anonymous, getHeaderValue) {
     return repeatRequest(2, index =>
-      anonymous.request(
+      anonymous.sendRequest(
         'POST /auth/code',
         { email: 'user@example.com' },
         { 'X-Forwarded-For': getHeaderValue(index) }

@@ -33,7 +33,7 @@ it('delivers a panel with 99 named zones, which exceeds one NOTIFY payload', asy
     zone: index + 1,
     name: '🚪'.repeat(40),
   }));
-  await owner.call(`PUT ${panel.path}/zones`, { zones });
+  await owner.callApi(`PUT ${panel.path}/zones`, { zones });
   await panel.raiseAlarm();
 
   expect(
@@ -47,7 +47,7 @@ it('delivers a panel with 99 named zones, which exceeds one NOTIFY payload', asy
 
 it('closes the socket of a revoked session', async ({ environment, owner }) => {
   const socket = await connectToSecondInstance(environment, owner);
-  await owner.call('POST /auth/sign-out');
+  await owner.callApi('POST /auth/sign-out');
 
   expect(socket.getPayloads('session.revoked')).toHaveLength(1);
   expect(socket.isConnected).toBe(false);
@@ -60,7 +60,7 @@ it('sends a removed member nothing more', async ({
   panel,
 }) => {
   const socket = await connectToSecondInstance(environment, member);
-  await owner.call(`DELETE ${panel.path}/members/${member.account.id}`);
+  await owner.callApi(`DELETE ${panel.path}/members/${member.account.id}`);
   await panel.raiseAlarm();
 
   expect(socket.receivedEvents).toEqual([
@@ -95,7 +95,7 @@ it('shares a rate limit between instances', async ({
 
   const responses = await Promise.all(
     Array.from({ length: 8 }, (_, index) =>
-      phones[index % 2].request('POST /auth/code', {
+      phones[index % 2].sendRequest('POST /auth/code', {
         email: 'user@example.com',
       })
     )

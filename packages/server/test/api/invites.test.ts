@@ -14,14 +14,14 @@ const it = baseIt.extend({
   /** The invite of `nonMember` to `panel`. */
   invite: async ({ owner, nonMember, panel }, provide) =>
     provide(
-      await owner.call(`POST ${panel.path}/invites`, {
+      await owner.callApi(`POST ${panel.path}/invites`, {
         email: nonMember.account.email,
       })
     ),
 });
 
 async function acceptCode(phone, code) {
-  return getOutcome(await phone.request('POST /invites/accept', { code }));
+  return getOutcome(await phone.sendRequest('POST /invites/accept', { code }));
 }
 
 describe('an invite', () => {
@@ -42,7 +42,7 @@ describe('an invite', () => {
     invite,
   }) => {
     expect(
-      await nonMember.call('POST /invites/accept', { code: invite.code })
+      await nonMember.callApi('POST /invites/accept', { code: invite.code })
     ).toMatchObject({ id: panel.id, role: 'member', memberCount: 2 });
   });
 
@@ -52,10 +52,10 @@ describe('an invite', () => {
     panel,
     invite,
   }) => {
-    expect(await owner.call(`GET ${panel.path}/invites`)).toEqual([invite]);
+    expect(await owner.callApi(`GET ${panel.path}/invites`)).toEqual([invite]);
 
     await acceptCode(nonMember, invite.code);
-    expect(await owner.call(`GET ${panel.path}/invites`)).toEqual([]);
+    expect(await owner.callApi(`GET ${panel.path}/invites`)).toEqual([]);
   });
 
   it('accepts its code in lower case with spaces', async ({
@@ -75,7 +75,7 @@ describe('an invite', () => {
     owner,
     panel,
   }) => {
-    const { code } = await owner.call(`POST ${panel.path}/invites`, {
+    const { code } = await owner.callApi(`POST ${panel.path}/invites`, {
       email: ' New@Example.COM ',
     });
 
@@ -108,7 +108,7 @@ describe('an invite', () => {
     invite,
   }) => {
     await acceptCode(nonMember, invite.code);
-    await owner.call(`DELETE ${panel.path}/members/${nonMember.account.id}`);
+    await owner.callApi(`DELETE ${panel.path}/members/${nonMember.account.id}`);
 
     expect(await acceptCode(nonMember, invite.code)).toBe(INVALID_INVITE);
   });
@@ -131,7 +131,7 @@ describe('an invite', () => {
     panel,
     invite,
   }) => {
-    await owner.call(`DELETE ${panel.path}/invites/${invite.id}`);
+    await owner.callApi(`DELETE ${panel.path}/invites/${invite.id}`);
 
     expect(await acceptCode(nonMember, invite.code)).toBe(INVALID_INVITE);
   });
@@ -145,7 +145,9 @@ describe('an invite', () => {
     });
 
     expect(
-      getOutcome(await nonMember.request(`DELETE ${path}/invites/${invite.id}`))
+      getOutcome(
+        await nonMember.sendRequest(`DELETE ${path}/invites/${invite.id}`)
+      )
     ).toBe('404 notFound');
   });
 
@@ -155,7 +157,7 @@ describe('an invite', () => {
     panel,
     invite,
   }) => {
-    const { code } = await owner.call(`POST ${panel.path}/invites`, {
+    const { code } = await owner.callApi(`POST ${panel.path}/invites`, {
       email: invite.email,
     });
 
@@ -170,10 +172,10 @@ describe('an invite', () => {
     panel,
     invite,
   }) => {
-    await owner.call(`PATCH ${panel.path}/members/${member.account.id}`, {
+    await owner.callApi(`PATCH ${panel.path}/members/${member.account.id}`, {
       role: 'owner',
     });
-    await member.call(`DELETE ${panel.path}/members/${owner.account.id}`);
+    await member.callApi(`DELETE ${panel.path}/members/${owner.account.id}`);
 
     expect(await acceptCode(nonMember, invite.code)).toBe(INVALID_INVITE);
   });
@@ -185,7 +187,7 @@ describe('an invite', () => {
     panel,
   }) => {
     environment.inbox.isAvailable = false;
-    const { code } = await owner.call(`POST ${panel.path}/invites`, {
+    const { code } = await owner.callApi(`POST ${panel.path}/invites`, {
       email: nonMember.account.email,
     });
 
@@ -194,7 +196,7 @@ describe('an invite', () => {
 });
 
 it("refuses to invite a member's email", async ({ owner, member, panel }) => {
-  const response = await owner.request(`POST ${panel.path}/invites`, {
+  const response = await owner.sendRequest(`POST ${panel.path}/invites`, {
     email: member.account.email,
   });
 
@@ -203,7 +205,7 @@ it("refuses to invite a member's email", async ({ owner, member, panel }) => {
 
 it('limits a user to 20 codes in 15 minutes', async ({ nonMember }) => {
   const outcomes = await repeatRequest(21, () =>
-    nonMember.request('POST /invites/accept', { code: 'AAAA-AAAA' })
+    nonMember.sendRequest('POST /invites/accept', { code: 'AAAA-AAAA' })
   );
 
   expect(outcomes).toEqual([
@@ -215,7 +217,7 @@ it('limits a user to 20 codes in 15 minutes', async ({ nonMember }) => {
 it('limits a user to 30 invites an hour', async ({ owner, panel }) => {
   const responses = await Promise.all(
     Array.from({ length: 31 }, (_, index) =>
-      owner.request(`POST ${panel.path}/invites`, {
+      owner.sendRequest(`POST ${panel.path}/invites`, {
         email: `${index}@example.com`,
       })
     )

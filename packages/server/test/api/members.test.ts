@@ -2,21 +2,21 @@ import { describe, expect } from 'vitest';
 import { getOutcome, it, SECOND_SIM_NUMBER } from '../support/fixtures.js';
 
 function promoteMember(owner, panel, member) {
-  return owner.request(`PATCH ${panel.path}/members/${member.account.id}`, {
+  return owner.sendRequest(`PATCH ${panel.path}/members/${member.account.id}`, {
     role: 'owner',
   });
 }
 
 function removeMember(owner, panel, member) {
-  return owner.request(`DELETE ${panel.path}/members/${member.account.id}`);
+  return owner.sendRequest(`DELETE ${panel.path}/members/${member.account.id}`);
 }
 
 function leavePanel(phone, panel) {
-  return phone.request(`DELETE ${panel.path}/membership`);
+  return phone.sendRequest(`DELETE ${panel.path}/membership`);
 }
 
 it('lists the owners first', async ({ owner, member, panel }) => {
-  expect(await owner.call(`GET ${panel.path}/members`)).toMatchObject([
+  expect(await owner.callApi(`GET ${panel.path}/members`)).toMatchObject([
     { userId: owner.account.id, role: 'owner' },
     { email: member.account.email, displayName: 'Member', role: 'member' },
   ]);
@@ -43,7 +43,7 @@ describe('a removed member', () => {
     await panel.raiseAlarm();
     await removeMember(owner, panel, member);
 
-    expect(await member.call('GET /panels')).toEqual([]);
+    expect(await member.callApi('GET /panels')).toEqual([]);
     expect(await member.listEvents()).toEqual([]);
     expect(getOutcome(await member.requestCommand(panel, 'disarm'))).toBe(
       '404 notFound'
@@ -152,7 +152,7 @@ describe('of two owners', () => {
   it('the first can leave', async ({ owner, member, panel }) => {
     await leavePanel(owner, panel);
 
-    expect(await member.call(`GET ${panel.path}/members`)).toMatchObject([
+    expect(await member.callApi(`GET ${panel.path}/members`)).toMatchObject([
       { userId: member.account.id, role: 'owner' },
     ]);
   });
@@ -192,7 +192,7 @@ describe('of two owners', () => {
     panel,
   }) => {
     const responses = await environment.runConcurrently([
-      () => owner.request('DELETE /account'),
+      () => owner.sendRequest('DELETE /account'),
       () => leavePanel(member, panel),
     ]);
 
@@ -201,13 +201,13 @@ describe('of two owners', () => {
 
   it.for([
     ['leaves', leavePanel],
-    ['deletes their account', phone => phone.request('DELETE /account')],
+    ['deletes their account', phone => phone.sendRequest('DELETE /account')],
   ])(
     'an account deletion deletes the panel while the other %s',
     async ([, endMembership], { environment, owner, member, panel }) => {
       const responses = await environment.runConcurrently([
         () => endMembership(member, panel),
-        () => owner.request('DELETE /account'),
+        () => owner.sendRequest('DELETE /account'),
       ]);
 
       expect(responses.map(getOutcome)).toEqual(['204', '204']);

@@ -18,11 +18,11 @@ const SPELLINGS = [
 ];
 
 async function listNumbers(owner, panel) {
-  return (await owner.call(`GET ${panel.path}/numbers`)).numbers;
+  return (await owner.callApi(`GET ${panel.path}/numbers`)).numbers;
 }
 
 function requestNumbers(owner, panel, numbers) {
-  return owner.request(`PUT ${panel.path}/numbers`, {
+  return owner.sendRequest(`PUT ${panel.path}/numbers`, {
     numbers,
     commandText: `${PASSWORD} NUMBERS`,
   });
@@ -181,7 +181,7 @@ describe('when the request for the import is lost', () => {
     const panel = await pairWithoutImport(environment, owner);
 
     expect(await listNumbers(owner, panel)).toBeNull();
-    expect(await owner.call(`GET ${panel.path}/schedules`)).toEqual({
+    expect(await owner.callApi(`GET ${panel.path}/schedules`)).toEqual({
       schedules: null,
     });
   });

@@ -29,7 +29,7 @@ describe('an unpaired panel', () => {
     const command = await owner.runCommand('POST /panels', PAIR_REQUEST);
 
     expect(command).toMatchObject({ type: 'pair', status: 'acked' });
-    expect(await owner.call('GET /panels')).toMatchObject([
+    expect(await owner.callApi('GET /panels')).toMatchObject([
       {
         id: command.panelId,
         name: 'Home',
@@ -87,17 +87,17 @@ describe('an unpaired panel', () => {
       error: 'wrongPassword',
       panelId: null,
     });
-    expect(await owner.call('GET /panels')).toEqual([]);
+    expect(await owner.callApi('GET /panels')).toEqual([]);
   });
 
   it('is not saved when the relay refuses', async ({ environment, owner }) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
 
-    expect(await owner.call('POST /panels', PAIR_REQUEST)).toMatchObject({
+    expect(await owner.callApi('POST /panels', PAIR_REQUEST)).toMatchObject({
       status: 'failed',
       error: 'relayRefused',
     });
-    expect(await owner.call('GET /panels')).toEqual([]);
+    expect(await owner.callApi('GET /panels')).toEqual([]);
   });
 
   it.for([
@@ -107,14 +107,14 @@ describe('an unpaired panel', () => {
     'that is silent for %i s leaves the command %s',
     async ([seconds, status], { environment, owner }) => {
       environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-      const command = await owner.call('POST /panels', PAIR_REQUEST);
+      const command = await owner.callApi('POST /panels', PAIR_REQUEST);
       await environment.advanceTime(seconds);
 
       expect(await owner.getCommand(command)).toMatchObject({
         status,
         panelId: null,
       });
-      expect(await owner.call('GET /panels')).toEqual([]);
+      expect(await owner.callApi('GET /panels')).toEqual([]);
     }
   );
 
@@ -123,12 +123,12 @@ describe('an unpaired panel', () => {
     owner,
   }) => {
     const reports = await environment.holdReports(() =>
-      owner.call('POST /panels', PAIR_REQUEST)
+      owner.callApi('POST /panels', PAIR_REQUEST)
     );
     await environment.advanceTime(120);
     await environment.deliverTexts(reports);
 
-    expect(await owner.call('GET /panels')).toEqual([]);
+    expect(await owner.callApi('GET /panels')).toEqual([]);
   });
 
   it('is not saved by a late acknowledgement that precedes the sweep', async ({
@@ -136,12 +136,12 @@ describe('an unpaired panel', () => {
     owner,
   }) => {
     const reports = await environment.holdReports(() =>
-      owner.call('POST /panels', PAIR_REQUEST)
+      owner.callApi('POST /panels', PAIR_REQUEST)
     );
     environment.clock.advanceTime(120_000);
     await environment.deliverTexts(reports);
 
-    expect(await owner.call('GET /panels')).toEqual([]);
+    expect(await owner.callApi('GET /panels')).toEqual([]);
   });
 
   it('pairs on a retry after a late acknowledgement', async ({
@@ -149,7 +149,7 @@ describe('an unpaired panel', () => {
     owner,
   }) => {
     const reports = await environment.holdReports(() =>
-      owner.call('POST /panels', PAIR_REQUEST)
+      owner.callApi('POST /panels', PAIR_REQUEST)
     );
     await environment.advanceTime(120);
     await environment.deliverTexts(reports);
@@ -157,7 +157,7 @@ describe('an unpaired panel', () => {
     expect(await owner.runCommand('POST /panels', PAIR_REQUEST)).toMatchObject({
       status: 'acked',
     });
-    expect(await owner.call('GET /panels')).toHaveLength(1);
+    expect(await owner.callApi('GET /panels')).toHaveLength(1);
   });
 
   it('is saved once when the acknowledgement arrives twice', async ({
@@ -165,10 +165,12 @@ describe('an unpaired panel', () => {
     owner,
   }) => {
     await environment.interceptTexts('toServer', 'duplicate', () =>
-      owner.call('POST /panels', PAIR_REQUEST)
+      owner.callApi('POST /panels', PAIR_REQUEST)
     );
 
-    expect(await owner.call('GET /panels')).toMatchObject([{ isPaired: true }]);
+    expect(await owner.callApi('GET /panels')).toMatchObject([
+      { isPaired: true },
+    ]);
   });
 
   it('has an alarm recovered that overtook the acknowledgement', async ({
@@ -177,7 +179,7 @@ describe('an unpaired panel', () => {
     unpairedDevice,
   }) => {
     const reports = await environment.holdReports(async () => {
-      await owner.call('POST /panels', PAIR_REQUEST);
+      await owner.callApi('POST /panels', PAIR_REQUEST);
       unpairedDevice.tripTamperSwitch();
     });
     await environment.deliverTexts(reports.toReversed());
@@ -191,9 +193,9 @@ describe('an unpaired panel', () => {
     nonMember,
   }) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-    await owner.call('POST /panels', PAIR_REQUEST);
+    await owner.callApi('POST /panels', PAIR_REQUEST);
 
-    const response = await nonMember.request('POST /panels', PAIR_REQUEST);
+    const response = await nonMember.sendRequest('POST /panels', PAIR_REQUEST);
     expect(getOutcome(response)).toBe('409 pairingInFlight');
   });
 });
@@ -207,14 +209,14 @@ describe('the limit of pairings', () => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
 
     const outcomes = await repeatRequest(11, index =>
-      (index % 2 ? owner : nonMember).request('POST /panels', PAIR_REQUEST)
+      (index % 2 ? owner : nonMember).sendRequest('POST /panels', PAIR_REQUEST)
     );
     expect(outcomes).toEqual([...Array(10).fill('202'), '429 rateLimited']);
   });
 
   it('is 20 an hour per user', async ({ owner }) => {
     const outcomes = await repeatRequest(21, index =>
-      owner.request('POST /panels', {
+      owner.sendRequest('POST /panels', {
         ...PAIR_REQUEST,
         simNumber: `+316000000${10 + index}`,
       })
@@ -232,8 +234,8 @@ it.for([
   async ([ALLOWED_COUNTRY_CODES, expected], { environment, owner }) => {
     await environment.restartServer({ ALLOWED_COUNTRY_CODES });
 
-    expect(getOutcome(await owner.request('POST /panels', PAIR_REQUEST))).toBe(
-      expected
-    );
+    expect(
+      getOutcome(await owner.sendRequest('POST /panels', PAIR_REQUEST))
+    ).toBe(expected);
   }
 );

@@ -3,7 +3,7 @@ import { getOutcome, it, SIM_NUMBER } from '../support/fixtures.js';
 
 describe('the deletion of a panel', () => {
   it('unpairs it', async ({ owner, panel }) => {
-    await owner.call(`DELETE ${panel.path}`);
+    await owner.callApi(`DELETE ${panel.path}`);
 
     expect(panel.device.getState().pairing).toBeNull();
   });
@@ -15,12 +15,14 @@ describe('the deletion of a panel', () => {
   }) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
 
-    expect(getOutcome(await owner.request(`DELETE ${panel.path}`))).toBe('204');
+    expect(getOutcome(await owner.sendRequest(`DELETE ${panel.path}`))).toBe(
+      '204'
+    );
   });
 
   it("reaches each member's socket", async ({ owner, member, panel }) => {
     const socket = await member.connectSocket();
-    await owner.call(`DELETE ${panel.path}`);
+    await owner.callApi(`DELETE ${panel.path}`);
 
     expect(socket.getPayloads('panel.removed')).toEqual([
       { panelId: panel.id },
@@ -38,7 +40,7 @@ describe('the deletion of a panel', () => {
     const reports = await environment.holdReports(() =>
       panel.device.tripSensor(4)
     );
-    await owner.call(`DELETE ${panel.path}`);
+    await owner.callApi(`DELETE ${panel.path}`);
     await environment.deliverTexts(reports);
 
     const dump = JSON.stringify(await environment.dumpTables());

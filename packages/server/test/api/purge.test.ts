@@ -7,8 +7,10 @@ import {
 } from '../support/fixtures.js';
 
 it.beforeEach(async ({ environment, owner, panel }) => {
-  await owner.call('POST /auth/code', { email: owner.account.email });
-  await owner.call(`POST ${panel.path}/invites`, { email: 'new@example.com' });
+  await owner.callApi('POST /auth/code', { email: owner.account.email });
+  await owner.callApi(`POST ${panel.path}/invites`, {
+    email: 'new@example.com',
+  });
   // Keeps the escalation's row.
   environment.inbox.isAvailable = false;
   await panel.raiseAlarm();

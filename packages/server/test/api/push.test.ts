@@ -19,7 +19,7 @@ it("pushes an intrusion to a member, with the event's id and the zone's name", a
   member,
   panel,
 }) => {
-  await owner.call(`PUT ${panel.path}/zones`, {
+  await owner.callApi(`PUT ${panel.path}/zones`, {
     zones: [{ zone: 3, name: 'Kitchen window' }],
   });
   const socket = await member.connectSocket();
@@ -108,8 +108,8 @@ it('emits payloads that match ServerEvents', async ({ owner, panel }) => {
   await owner.sendCommand(panel, 'arm');
   await owner.saveList(panel, 'numbers', []);
   await panel.raiseAlarm();
-  await owner.call(`DELETE ${panel.path}`);
-  await owner.call('POST /auth/sign-out');
+  await owner.callApi(`DELETE ${panel.path}`);
+  await owner.callApi('POST /auth/sign-out');
 
   const { shape } = serverEventsSchema;
   for (const { name, payload } of socket.receivedEvents)
@@ -194,7 +194,7 @@ it('ignores a malformed acknowledgement', async ({ environment, owner }) => {
   const socket = await owner.connectSocket();
   for (const payload of [null, 'text', { id: 'x', displayed: true }])
     socket.emit('notification.acknowledge', payload);
-  await owner.call('POST /account/test-alarm');
+  await owner.callApi('POST /account/test-alarm');
   await owner.acknowledgeNotifications(socket);
 
   expect(socket.isConnected).toBe(true);
@@ -208,7 +208,7 @@ describe('a test alarm', () => {
       await owner.connectSocket(),
       await secondPhone.connectSocket(),
     ];
-    const { notificationId } = await owner.call('POST /account/test-alarm');
+    const { notificationId } = await owner.callApi('POST /account/test-alarm');
 
     expect(
       sockets.map(socket => socket.getPayloads('notification'))
@@ -219,7 +219,7 @@ describe('a test alarm', () => {
   });
 
   it('waits for a disconnected phone, like an alarm', async ({ owner }) => {
-    await owner.call('POST /account/test-alarm');
+    await owner.callApi('POST /account/test-alarm');
 
     expect(await getPendingNotifications(owner)).toMatchObject([
       { type: 'test' },
@@ -227,7 +227,7 @@ describe('a test alarm', () => {
   });
 
   it('adds no event', async ({ environment, owner, panel }) => {
-    await owner.call('POST /account/test-alarm');
+    await owner.callApi('POST /account/test-alarm');
     await environment.advanceTime(30);
 
     expect(await owner.listEvents(`panelId=${panel.id}`)).toEqual([]);
@@ -235,7 +235,7 @@ describe('a test alarm', () => {
 
   it('sends no email', async ({ environment, owner }) => {
     await owner.pairPanel();
-    await owner.call('POST /account/test-alarm');
+    await owner.callApi('POST /account/test-alarm');
     await environment.advanceTime(30);
 
     expect(environment.inbox.getEmails()).toEqual([]);
@@ -243,12 +243,12 @@ describe('a test alarm', () => {
 
   it('is limited to 20 in 15 minutes', async ({ owner }) => {
     const outcomes = await repeatRequest(20, () =>
-      owner.request('POST /account/test-alarm')
+      owner.sendRequest('POST /account/test-alarm')
     );
 
     expect(outcomes).toEqual(Array(20).fill('202'));
-    expect(getOutcome(await owner.request('POST /account/test-alarm'))).toBe(
-      '429 rateLimited'
-    );
+    expect(
+      getOutcome(await owner.sendRequest('POST /account/test-alarm'))
+    ).toBe('429 rateLimited');
   });
 });

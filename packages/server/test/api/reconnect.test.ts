@@ -28,7 +28,7 @@ it('keeps the members and the history after a factory reset', async ({
     status: 'acked',
     panelId: panel.id,
   });
-  expect(await member.call('GET /panels')).toMatchObject([
+  expect(await member.callApi('GET /panels')).toMatchObject([
     { id: panel.id, state: 'disarmed', memberCount: 2 },
   ]);
   expect(await member.listEvents()).toMatchObject([{ type: 'armed' }]);
@@ -96,7 +96,7 @@ it('keeps the labels of the numbers that the panel still holds', async ({
   panel.device.startPairingMode(DEFAULT_MASTER_CODE);
   await reconnectPanel(owner, panel);
 
-  expect(await owner.call(`GET ${panel.path}/numbers`)).toEqual({ numbers });
+  expect(await owner.callApi(`GET ${panel.path}/numbers`)).toEqual({ numbers });
 });
 
 it('restores a displaced panel record', async ({ owner, nonMember, panel }) => {
@@ -109,7 +109,7 @@ it('restores a displaced panel record', async ({ owner, nonMember, panel }) => {
     isPaired: true,
     state: 'disarmed',
   });
-  expect(await nonMember.call('GET /panels')).toMatchObject([
+  expect(await nonMember.callApi('GET /panels')).toMatchObject([
     { isPaired: false },
   ]);
 });
@@ -142,7 +142,7 @@ it('sends no text to a SIM number outside ALLOWED_COUNTRY_CODES', async ({
   const simNumber = '+447700900123';
   await environment.restartServer({ ALLOWED_COUNTRY_CODES: '31' });
 
-  const response = await owner.request(`POST ${panel.path}/pairing`, {
+  const response = await owner.sendRequest(`POST ${panel.path}/pairing`, {
     ...PAIR_REQUEST,
     simNumber,
   });

@@ -187,7 +187,7 @@ it('returns every stored resource', async () => {
   };
 
   for (const [url, expected] of Object.entries(expectedBodies))
-    expect(await owner.call(`GET ${url}`), url).toMatchObject(expected);
+    expect(await owner.callApi(`GET ${url}`), url).toMatchObject(expected);
 });
 
 it('pushes a pending notification', async () => {
@@ -222,14 +222,14 @@ it("continues a paired panel's report sequence", async () => {
 it('completes a pairing in flight', async () => {
   await deliverText(SECOND_SIM_NUMBER, PAIRING_REPLY);
 
-  expect(await owner.call('GET /panels')).toMatchObject([
+  expect(await owner.callApi('GET /panels')).toMatchObject([
     { id: PANEL_ID },
     { name: 'Office', siteType: 'office' },
   ]);
 });
 
 it('accepts a pending sign-in code', async () => {
-  const { user } = await member.call('POST /auth/verify', {
+  const { user } = await member.callApi('POST /auth/verify', {
     challengeId: getId('c1'),
     code: '123456',
   });
@@ -238,7 +238,7 @@ it('accepts a pending sign-in code', async () => {
 });
 
 it('keeps a rate limit', async () => {
-  const response = await member.request('POST /auth/code', {
+  const response = await member.sendRequest('POST /auth/code', {
     email: 'limited@example.com',
   });
 

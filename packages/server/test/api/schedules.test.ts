@@ -5,7 +5,7 @@ import { it, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../support/fixtures.js';
 const ENTRY = { days: [1, 3], time: '18:00', action: 'arm', enabled: true };
 
 async function listSchedules(owner, panel) {
-  return (await owner.call(`GET ${panel.path}/schedules`)).schedules;
+  return (await owner.callApi(`GET ${panel.path}/schedules`)).schedules;
 }
 
 it('stores twenty entries in order, with their ids', async ({
@@ -108,7 +108,7 @@ it.for([
       clock.advanceTime(
         Math.min(startTime - clock.getTime(), 80 * SECONDS_PER_DAY * 1000)
       );
-      await owner.call('GET /account');
+      await owner.callApi('GET /account');
     }
     const panel = await owner.pairPanel();
     await owner.sendCommand(panel, 'settings', {

@@ -17,38 +17,38 @@ const SCENARIOS = Object.entries({
   'refusals by the panel': async (_environment, owner, panel) => {
     panel.device.changePassword(DEFAULT_MASTER_CODE, '4321');
     await owner.sendCommand(panel, 'arm');
-    await owner.call('POST /panels', PAIR_REQUEST);
+    await owner.callApi('POST /panels', PAIR_REQUEST);
   },
   'refusals by the relay': async (environment, owner, panel) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'refuse');
     await owner.sendCommand(panel, 'arm');
-    await owner.call('POST /panels', PAIR_REQUEST);
+    await owner.callApi('POST /panels', PAIR_REQUEST);
   },
   'commands in flight and a 409': async (environment, owner, panel) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
     await owner.sendCommand(panel, 'arm');
     await owner.requestCommand(panel, 'arm');
-    await owner.call('POST /panels', PAIR_REQUEST);
+    await owner.callApi('POST /panels', PAIR_REQUEST);
   },
   timeouts: async (environment, owner, panel) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
     await owner.sendCommand(panel, 'arm');
-    await owner.call('POST /panels', PAIR_REQUEST);
+    await owner.callApi('POST /panels', PAIR_REQUEST);
     await environment.advanceTime(120);
   },
   'bad requests': async (_environment, owner, panel) => {
     const commandText = `${PASSWORD} DISARM`;
     const route = `POST ${panel.path}/commands`;
     await owner.requestCommand(panel, 'arm', { commandText });
-    await owner.request(route, { type: commandText, commandText });
+    await owner.sendRequest(route, { type: commandText, commandText });
     await owner.requestCommand(panel, 'settings', {
       payload: { [commandText]: 1 },
     });
-    await owner.request(route, `{"commandText": ${commandText}`, {
+    await owner.sendRequest(route, `{"commandText": ${commandText}`, {
       'Content-Type': 'application/json',
     });
-    await owner.request(`GET /unknown?password=${PASSWORD}`);
-    await owner.request(`GET /panels/%zz?password=${PASSWORD}`);
+    await owner.sendRequest(`GET /unknown?password=${PASSWORD}`);
+    await owner.sendRequest(`GET /panels/%zz?password=${PASSWORD}`);
   },
   'a text that the network returns to the server': async (
     environment,
@@ -133,7 +133,7 @@ it('does not log the pairing key of a row that the database rejects', async ({
     );
   });
 
-  const { body } = await owner.request('POST /panels', PAIR_REQUEST);
+  const { body } = await owner.sendRequest('POST /panels', PAIR_REQUEST);
 
   expect(body).toEqual({
     code: 'internalError',
@@ -148,7 +148,7 @@ it('deletes the offered key when a pairing times out', async ({
   environment,
   owner,
 }) => {
-  await owner.call('POST /panels', PAIR_REQUEST);
+  await owner.callApi('POST /panels', PAIR_REQUEST);
   await environment.advanceTime(120);
 
   expect(await environment.dumpTables()).toMatchObject({ pairing_offers: [] });

@@ -9,11 +9,11 @@ import {
 } from '../support/fixtures.js';
 
 async function getAccountOutcome(phone) {
-  return getOutcome(await phone.request('GET /account'));
+  return getOutcome(await phone.sendRequest('GET /account'));
 }
 
 async function getSessionId(phone) {
-  const sessions = await phone.call('GET /account/sessions');
+  const sessions = await phone.callApi('GET /account/sessions');
   return sessions.find(({ isCurrent }) => isCurrent).id;
 }
 
@@ -25,7 +25,7 @@ it("lists the user's own phones with their last use", async ({
   await TestPhone.signIn(environment, 'Other');
   await environment.advanceTime(SECONDS_PER_HOUR);
 
-  expect(await owner.call('GET /account/sessions')).toMatchObject([
+  expect(await owner.callApi('GET /account/sessions')).toMatchObject([
     {
       deviceName: 'Phone',
       isCurrent: true,
@@ -44,7 +44,7 @@ it('revokes only the calling session at sign-out', async ({
   owner,
 }) => {
   const secondPhone = await TestPhone.signIn(environment, 'Owner');
-  await owner.call('POST /auth/sign-out');
+  await owner.callApi('POST /auth/sign-out');
 
   expect(await getAccountOutcome(owner)).toBe('401 unauthorized');
   expect(await getAccountOutcome(secondPhone)).toBe('200');
@@ -53,7 +53,7 @@ it('revokes only the calling session at sign-out', async ({
 describe('signing out a lost phone', () => {
   it('invalidates its token', async ({ environment, owner }) => {
     const lostPhone = await TestPhone.signIn(environment, 'Owner');
-    await owner.call(
+    await owner.callApi(
       `DELETE /account/sessions/${await getSessionId(lostPhone)}`
     );
 
@@ -68,7 +68,7 @@ describe('signing out a lost phone', () => {
     const lostPhone = await TestPhone.signIn(environment, 'Owner');
     const lostSocket = await lostPhone.connectSocket();
     const ownSocket = await owner.connectSocket();
-    await owner.call(
+    await owner.callApi(
       `DELETE /account/sessions/${await getSessionId(lostPhone)}`
     );
 
@@ -116,7 +116,7 @@ describe('a session', () => {
 
   it('is extended by a request', async ({ environment, owner }) => {
     await environment.advanceTime(80 * SECONDS_PER_DAY);
-    await owner.call('GET /panels');
+    await owner.callApi('GET /panels');
     await environment.advanceTime(80 * SECONDS_PER_DAY);
 
     expect(await getAccountOutcome(owner)).toBe('200');

@@ -11,7 +11,7 @@ import {
 const EMAIL = 'user@example.com';
 
 async function requestCode(environment, email = EMAIL) {
-  const { challengeId } = await new TestPhone(environment).call(
+  const { challengeId } = await new TestPhone(environment).callApi(
     'POST /auth/code',
     { email }
   );
@@ -27,17 +27,17 @@ describe('a sign-in code', () => {
     environment,
     anonymous,
   }) => {
-    const { token, user } = await anonymous.call(
+    const { token, user } = await anonymous.callApi(
       'POST /auth/verify',
       await requestCode(environment)
     );
 
     const phone = new TestPhone(environment, { ...user, token });
-    expect(await phone.call('GET /account')).toMatchObject({
+    expect(await phone.callApi('GET /account')).toMatchObject({
       email: EMAIL,
       displayName: 'user',
     });
-    expect(await phone.call('GET /panels')).toEqual([]);
+    expect(await phone.callApi('GET /panels')).toEqual([]);
   });
 
   it('finds the account of an email in another case with spaces around it', async ({
@@ -47,7 +47,7 @@ describe('a sign-in code', () => {
   }) => {
     const challenge = await requestCode(environment, ' Owner@EXAMPLE.com ');
 
-    const { user } = await anonymous.call('POST /auth/verify', challenge);
+    const { user } = await anonymous.callApi('POST /auth/verify', challenge);
     expect(user).toMatchObject({ id: owner.account.id, displayName: 'Owner' });
   });
 
@@ -56,7 +56,7 @@ describe('a sign-in code', () => {
     async (separator, { environment, anonymous }) => {
       const { challengeId, code } = await requestCode(environment);
 
-      const response = await anonymous.request('POST /auth/verify', {
+      const response = await anonymous.sendRequest('POST /auth/verify', {
         challengeId,
         code: `${code.slice(0, 3)}${separator}${code.slice(3)}`,
       });
@@ -71,7 +71,7 @@ describe('a sign-in code', () => {
     const challenge = await requestCode(environment);
 
     const responses = await Promise.all(
-      [1, 2, 3].map(() => anonymous.request('POST /auth/verify', challenge))
+      [1, 2, 3].map(() => anonymous.sendRequest('POST /auth/verify', challenge))
     );
     expect(responses.map(getOutcome).sort()).toEqual([
       '200',
@@ -87,7 +87,7 @@ describe('a sign-in code', () => {
     const { code } = await requestCode(environment);
     const { challengeId } = await requestCode(environment, 'b@example.com');
 
-    const response = await anonymous.request('POST /auth/verify', {
+    const response = await anonymous.sendRequest('POST /auth/verify', {
       challengeId,
       code,
     });
@@ -103,7 +103,10 @@ describe('a sign-in code', () => {
       const challenge = await requestCode(environment);
       environment.clock.advanceTime(ageSec * 1000);
 
-      const response = await anonymous.request('POST /auth/verify', challenge);
+      const response = await anonymous.sendRequest(
+        'POST /auth/verify',
+        challenge
+      );
       expect(getOutcome(response)).toBe(expected);
     }
   );
@@ -117,11 +120,14 @@ describe('a sign-in code', () => {
       const challenge = await requestCode(environment);
       await Promise.all(
         Array.from({ length: guessCount }, () =>
-          anonymous.request('POST /auth/verify', getWrongGuess(challenge))
+          anonymous.sendRequest('POST /auth/verify', getWrongGuess(challenge))
         )
       );
 
-      const response = await anonymous.request('POST /auth/verify', challenge);
+      const response = await anonymous.sendRequest(
+        'POST /auth/verify',
+        challenge
+      );
       expect(getOutcome(response)).toBe(expected);
     }
   );
@@ -130,7 +136,7 @@ describe('a sign-in code', () => {
     environment,
     anonymous,
   }) => {
-    await anonymous.request(
+    await anonymous.sendRequest(
       'POST /auth/verify',
       getWrongGuess(await requestCode(environment))
     );
@@ -155,7 +161,7 @@ it('stores a 256-bit session token only as a hash', async ({
   environment,
   anonymous,
 }) => {
-  const { token } = await anonymous.call(
+  const { token } = await anonymous.callApi(
     'POST /auth/verify',
     await requestCode(environment)
   );
@@ -167,13 +173,13 @@ it('stores a 256-bit session token only as a hash', async ({
 });
 
 it('names the session after the phone', async ({ environment, anonymous }) => {
-  const { token, user } = await anonymous.call('POST /auth/verify', {
+  const { token, user } = await anonymous.callApi('POST /auth/verify', {
     ...(await requestCode(environment)),
     deviceName: ' Pixel 9 ',
   });
 
   const phone = new TestPhone(environment, { ...user, token });
-  expect(await phone.call('GET /account/sessions')).toMatchObject([
+  expect(await phone.callApi('GET /account/sessions')).toMatchObject([
     { deviceName: 'Pixel 9' },
   ]);
 });
@@ -184,7 +190,9 @@ it('answers 503 while the SMTP server is unavailable', async ({
 }) => {
   environment.inbox.isAvailable = false;
 
-  const response = await anonymous.request('POST /auth/code', { email: EMAIL });
+  const response = await anonymous.sendRequest('POST /auth/code', {
+    email: EMAIL,
+  });
   expect(getOutcome(response)).toBe('503 mailUnavailable');
 });
 
@@ -194,7 +202,7 @@ describe('the limit of codes', () => {
     anonymous,
   }) => {
     const outcomes = await repeatRequest(6, index =>
-      anonymous.request('POST /auth/code', {
+      anonymous.sendRequest('POST /auth/code', {
         email: index % 2 ? EMAIL.toUpperCase() : EMAIL,
       })
     );
@@ -208,7 +216,7 @@ describe('the limit of codes', () => {
     await requestCode(environment);
     environment.clock.advanceTime(15 * SECONDS_PER_MINUTE * 1000);
 
-    const response = await anonymous.request('POST /auth/code', {
+    const response = await anonymous.sendRequest('POST /auth/code', {
       email: EMAIL,
     });
     expect(getOutcome(response)).toBe('200');
@@ -219,7 +227,7 @@ describe('the limit of codes', () => {
 
     const outcomes = await repeatRequest(7, () => {
       environment.clock.advanceTime(SECONDS_PER_HOUR * 1000);
-      return anonymous.request('POST /auth/code', { email: EMAIL });
+      return anonymous.sendRequest('POST /auth/code', { email: EMAIL });
     });
     expect(outcomes).toEqual([...Array(6).fill('200'), '429 rateLimited']);
   });
@@ -230,7 +238,7 @@ describe('the limit of codes', () => {
   }) => {
     await environment.restartServer({ SIGN_IN_CODES_PER_EMAIL: '1' });
     const sendRequest = () =>
-      anonymous.request('POST /auth/code', { email: EMAIL });
+      anonymous.sendRequest('POST /auth/code', { email: EMAIL });
     environment.inbox.isAvailable = false;
     await repeatRequest(7, sendRequest);
     environment.inbox.isAvailable = true;
@@ -249,7 +257,7 @@ describe('the limit of codes', () => {
     environment.inbox.isAvailable = false;
 
     const outcomes = await repeatRequest(2, () =>
-      anonymous.request('POST /auth/code', { email: EMAIL })
+      anonymous.sendRequest('POST /auth/code', { email: EMAIL })
     );
 
     expect(outcomes).toEqual(['503 mailUnavailable', '429 rateLimited']);
@@ -262,7 +270,9 @@ describe('the limit of codes', () => {
     await environment.restartServer({ SIGN_IN_CODES_PER_IP: '2' });
 
     const outcomes = await repeatRequest(3, index =>
-      anonymous.request('POST /auth/code', { email: `${index}@example.com` })
+      anonymous.sendRequest('POST /auth/code', {
+        email: `${index}@example.com`,
+      })
     );
     expect(outcomes).toEqual(['200', '200', '429 rateLimited']);
   });

@@ -14,7 +14,7 @@ it.for(['', '?requireTLS=false&ignoreTLS=true'])(
       SMTP_URL: `${environment.inbox.url}${query}`,
     });
 
-    const response = await anonymous.request('POST /auth/code', {
+    const response = await anonymous.sendRequest('POST /auth/code', {
       email: 'user@example.com',
     });
 

@@ -171,7 +171,7 @@ describe('a refresh', () => {
     await environment.holdReports(() =>
       panel.device.useKeypad('arm', PASSWORD)
     );
-    const [command] = await owner.call('POST /status-polls', {
+    const [command] = await owner.callApi('POST /status-polls', {
       panelId: panel.id,
     });
 
@@ -185,7 +185,7 @@ describe('a refresh', () => {
   it("polls only the caller's panels", async ({ owner, nonMember, panel }) => {
     await nonMember.pairPanel({ simNumber: SECOND_SIM_NUMBER });
 
-    expect(await owner.call('POST /status-polls', {})).toMatchObject([
+    expect(await owner.callApi('POST /status-polls', {})).toMatchObject([
       { panelId: panel.id },
     ]);
   });
@@ -196,12 +196,12 @@ describe('a refresh', () => {
   ])(
     'by another member after %i s makes %i polls in total',
     async ([seconds, pollCount], { environment, owner, member }) => {
-      await owner.call('POST /status-polls', {});
+      await owner.callApi('POST /status-polls', {});
       await environment.advanceTime(seconds);
 
-      expect(getOutcome(await member.request('POST /status-polls', {}))).toBe(
-        '202'
-      );
+      expect(
+        getOutcome(await member.sendRequest('POST /status-polls', {}))
+      ).toBe('202');
       expect(countPolls(environment)).toBe(pollCount);
     }
   );
@@ -212,9 +212,9 @@ describe('a refresh', () => {
     panel,
   }) => {
     environment.simulator.relay.setMode(SIM_NUMBER, 'silent');
-    await owner.call('POST /status-polls', {});
+    await owner.callApi('POST /status-polls', {});
     await environment.advanceTime(9 * SECONDS_PER_MINUTE);
-    await owner.call('POST /status-polls', {});
+    await owner.callApi('POST /status-polls', {});
     await environment.advanceTime(SECONDS_PER_MINUTE);
 
     expect(await owner.getPanel(panel)).toMatchObject({ state: 'unknown' });

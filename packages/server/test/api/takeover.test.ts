@@ -17,7 +17,7 @@ describe('a paired panel', () => {
       status: 'failed',
       error: 'notInPairingMode',
     });
-    expect(await member.call('GET /panels')).toMatchObject([
+    expect(await member.callApi('GET /panels')).toMatchObject([
       { role: 'member', isPaired: true },
     ]);
   });
@@ -74,7 +74,7 @@ describe('a panel record that a new pairing displaces', () => {
     owner,
     panel,
   }) => {
-    await owner.call(`DELETE ${panel.path}`);
+    await owner.callApi(`DELETE ${panel.path}`);
 
     expect(environment.getSentTexts(SIM_NUMBER, 'UNPAIR')).toEqual([]);
   });

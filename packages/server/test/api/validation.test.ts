@@ -230,7 +230,7 @@ it.for(BODY_CASES)(
 
     for (const [field, values] of Object.entries(valuesByField)) {
       for (const value of values) {
-        const response = await owner.request(
+        const response = await owner.sendRequest(
           fillRoute(route, panel),
           replaceField(validBody, field, value)
         );
@@ -252,7 +252,7 @@ it('answers 400 on every route to a body that is not a JSON object', async ({
 
   for (const [route] of BODY_CASES) {
     for (const body of bodies) {
-      const response = await owner.request(fillRoute(route, panel), body, {
+      const response = await owner.sendRequest(fillRoute(route, panel), body, {
         'Content-Type': 'application/json',
       });
       expect
@@ -267,7 +267,7 @@ it('names the invalid path or query parameter in a 400', async ({
   panel,
 }) => {
   for (const [route, field] of URL_CASES) {
-    const response = await owner.request(fillRoute(route, panel));
+    const response = await owner.sendRequest(fillRoute(route, panel));
     expect
       .soft(getOutcome(response), route)
       .toBe(`400 validationFailed ${field}`);

@@ -9,7 +9,7 @@ it('shows members the zone names in zone order', async ({
   member,
   panel,
 }) => {
-  await owner.call(`PUT ${panel.path}/zones`, { zones: [KITCHEN, HALL] });
+  await owner.callApi(`PUT ${panel.path}/zones`, { zones: [KITCHEN, HALL] });
 
   expect(await member.getPanel(panel)).toMatchObject({
     zones: [HALL, KITCHEN],
@@ -20,10 +20,10 @@ it('removes the name of a zone that the request omits', async ({
   owner,
   panel,
 }) => {
-  await owner.call(`PUT ${panel.path}/zones`, { zones: [HALL, KITCHEN] });
+  await owner.callApi(`PUT ${panel.path}/zones`, { zones: [HALL, KITCHEN] });
 
   expect(
-    await owner.call(`PUT ${panel.path}/zones`, { zones: [HALL] })
+    await owner.callApi(`PUT ${panel.path}/zones`, { zones: [HALL] })
   ).toMatchObject({ zones: [HALL] });
 });
 
@@ -33,7 +33,7 @@ it('sends the panel no text for a zone name', async ({
   panel,
 }) => {
   const expected = environment.simulator.getTexts(SIM_NUMBER);
-  await owner.call(`PUT ${panel.path}/zones`, { zones: [HALL] });
+  await owner.callApi(`PUT ${panel.path}/zones`, { zones: [HALL] });
 
   expect(environment.simulator.getTexts(SIM_NUMBER)).toEqual(expected);
 });
@@ -42,7 +42,7 @@ it('pushes an alarm in an unnamed zone without a name', async ({
   owner,
   panel,
 }) => {
-  await owner.call(`PUT ${panel.path}/zones`, { zones: [HALL] });
+  await owner.callApi(`PUT ${panel.path}/zones`, { zones: [HALL] });
   const socket = await owner.connectSocket();
   await panel.raiseAlarm(2);
 

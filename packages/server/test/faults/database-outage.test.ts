@@ -6,7 +6,6 @@ import {
   it,
   PASSWORD,
   raiseAlarm,
-  type Deployment,
 } from './support/deployment.js';
 import { pauseEventTransaction } from './support/paused-transaction.js';
 import type { TcpProxy } from './support/tcp-proxy.js';
@@ -31,12 +30,6 @@ const OUTAGES = [
   },
 ];
 
-async function setUpPanel(deployment: Deployment) {
-  const instance = await deployment.startInstance();
-  const phone = await deployment.addPhone(instance);
-  return { instance, phone, panel: await deployment.pairPanel(phone) };
-}
-
 function rejectAtAppTimeout(): Promise<never> {
   const signal = AbortSignal.timeout(APP_TIMEOUT_MS);
   return new Promise((_resolve, reject) => {
@@ -46,17 +39,17 @@ function rejectAtAppTimeout(): Promise<never> {
 
 describe.concurrent.for(OUTAGES)('a database that $name', ({ startOutage }) => {
   it('gives 503 before the app would give up', async ({ deployment }) => {
-    const { instance, phone, panel } = await setUpPanel(deployment);
+    const { instance, phone, panel } = await deployment.setUpPanel();
     const arming = createCommandRequest('arm');
     const inboundText = { from: panel.device.simNumber, text: 'REPORT' };
 
     startOutage(instance.databaseProxy);
     const results = await Promise.race([
       Promise.allSettled([
-        phone.get('/health'),
-        phone.get('/panels'),
-        phone.send('POST', `${panel.path}/commands`, arming),
-        phone.send('POST', '/auth/code', { email: phone.email }),
+        phone.getResource('/health'),
+        phone.getResource('/panels'),
+        phone.callApi('POST', `${panel.path}/commands`, arming),
+        phone.callApi('POST', '/auth/code', { email: phone.email }),
         postInboundText(instance.url, inboundText),
       ]),
       rejectAtAppTimeout(),
@@ -87,7 +80,7 @@ describe.concurrent.for(OUTAGES)('a database that $name', ({ startOutage }) => {
   it('delivers an alarm from the outage once it answers again', async ({
     deployment,
   }) => {
-    const { instance, phone, panel } = await setUpPanel(deployment);
+    const { instance, phone, panel } = await deployment.setUpPanel();
     startOutage(instance.databaseProxy);
     raiseAlarm(panel, 3);
     await waitUntil(() =>
@@ -105,7 +98,7 @@ describe.concurrent.for(OUTAGES)('a database that $name', ({ startOutage }) => {
 
 describe.concurrent('a connection that freezes inside a transaction', () => {
   it("does not keep the panel's lock", async ({ deployment }) => {
-    const { instance, phone, panel } = await setUpPanel(deployment);
+    const { instance, phone, panel } = await deployment.setUpPanel();
 
     await pauseEventTransaction(
       deployment.database,
@@ -120,7 +113,7 @@ describe.concurrent('a connection that freezes inside a transaction', () => {
 
 describe.concurrent('a commit that succeeds after its timeout', () => {
   it("updates the phone at the gateway's retry", async ({ deployment }) => {
-    const { phone, panel } = await setUpPanel(deployment);
+    const { phone, panel } = await deployment.setUpPanel();
 
     await pauseEventTransaction(
       deployment.database,

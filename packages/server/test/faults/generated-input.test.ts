@@ -57,30 +57,34 @@ async function setUpOwner(path: string) {
   };
 
   if (path === '/auth/verify') {
-    const { challengeId } = await owner.send('POST', '/auth/code', { email });
+    const { challengeId } = await owner.callApi('POST', '/auth/code', {
+      email,
+    });
     knownValues.challengeId = [challengeId];
     knownValues.code = [deployment.inbox.findSignInCode(email)!.code];
   } else if (path === '/account/sessions/{id}') {
-    knownValues.id = [(await owner.get('/account/sessions'))[0].id];
+    knownValues.id = [(await owner.getResource('/account/sessions'))[0].id];
   } else if (path === '/commands/{id}') {
-    knownValues.id = [(await owner.send('POST', '/status-polls', {}))[0].id];
+    knownValues.id = [(await owner.callApi('POST', '/status-polls', {}))[0].id];
   } else if (path.endsWith('{inviteId}')) {
-    const invite = await owner.send('POST', `${panel.path}/invites`, { email });
+    const invite = await owner.callApi('POST', `${panel.path}/invites`, {
+      email,
+    });
     knownValues.inviteId = [invite.id];
   } else if (path.endsWith('{userId}')) {
     const member = await deployment.addPhone(instance, email);
     await deployment.sharePanel(panel, owner, member);
-    knownValues.userId = [(await member.get('/account')).id];
+    knownValues.userId = [(await member.getResource('/account')).id];
   } else if (path === '/invites/accept' || path.endsWith('/membership')) {
     const neighbour = await deployment.addPhone(instance, email);
     const sharedPanel = await deployment.pairPanel(neighbour);
-    const { code } = await neighbour.send(
+    const { code } = await neighbour.callApi(
       'POST',
       `${sharedPanel.path}/invites`,
       { email: owner.email }
     );
     if (path.endsWith('/membership'))
-      await owner.send('POST', '/invites/accept', { code });
+      await owner.callApi('POST', '/invites/accept', { code });
     knownValues.code = [code];
     knownValues.id = [sharedPanel.id, panel.id];
   }

@@ -1,31 +1,19 @@
 import { describe, expect } from 'vitest';
 import { waitUntil } from '../support/wait-until.js';
-import {
-  createCommandRequest,
-  it,
-  raiseAlarm,
-  type Deployment,
-} from './support/deployment.js';
+import { createCommandRequest, it, raiseAlarm } from './support/deployment.js';
 
 const POOL_SIZE = 2;
 /** Enough to exhaust the pool, if a hanging request held a connection. */
 const HANGING_REQUEST_COUNT = POOL_SIZE + 1;
 const ARM_REQUEST = createCommandRequest('arm');
-
-async function setUpPanel(deployment: Deployment) {
-  const instance = await deployment.startInstance({
-    DATABASE_POOL_SIZE: String(POOL_SIZE),
-  });
-  const phone = await deployment.addPhone(instance);
-  return { phone, panel: await deployment.pairPanel(phone) };
-}
+const VARIABLES = { DATABASE_POOL_SIZE: String(POOL_SIZE) };
 
 describe.concurrent('a hanging relay', () => {
   it("delays neither another panel's command nor its alarm", async ({
     deployment,
   }) => {
     const { gateway } = deployment;
-    const { phone, panel } = await setUpPanel(deployment);
+    const { phone, panel } = await deployment.setUpPanel(VARIABLES);
     const hangingPaths = [];
     for (let index = 0; index < HANGING_REQUEST_COUNT; index++) {
       const { path, device } = await deployment.pairPanel(phone);
@@ -33,7 +21,7 @@ describe.concurrent('a hanging relay', () => {
       hangingPaths.push(`${path}/commands`);
     }
     void Promise.allSettled(
-      hangingPaths.map(path => phone.send('POST', path, ARM_REQUEST))
+      hangingPaths.map(path => phone.callApi('POST', path, ARM_REQUEST))
     );
     await waitUntil(() =>
       expect(gateway.hangingRequestCount).toBe(HANGING_REQUEST_COUNT)
@@ -50,7 +38,7 @@ describe.concurrent('a hanging relay', () => {
     deployment,
   }) => {
     const { gateway, simulator } = deployment;
-    const { phone, panel } = await setUpPanel(deployment);
+    const { phone, panel } = await deployment.setUpPanel(VARIABLES);
     gateway.hangingSimNumbers.add(panel.device.simNumber);
     simulator.network.setInterceptor(() => 'hold');
     raiseAlarm(panel, 3);
@@ -63,11 +51,11 @@ describe.concurrent('a hanging relay', () => {
   });
 
   it('fails the command with relayUnavailable', async ({ deployment }) => {
-    const { phone, panel } = await setUpPanel(deployment);
+    const { phone, panel } = await deployment.setUpPanel(VARIABLES);
     deployment.gateway.hangingSimNumbers.add(panel.device.simNumber);
 
     expect(
-      await phone.send('POST', `${panel.path}/commands`, ARM_REQUEST)
+      await phone.callApi('POST', `${panel.path}/commands`, ARM_REQUEST)
     ).toMatchObject({ status: 'failed', error: 'relayUnavailable' });
   });
 });
@@ -75,15 +63,15 @@ describe.concurrent('a hanging relay', () => {
 describe.concurrent('a hanging SMTP server', () => {
   it('delays neither a command nor an alarm', async ({ deployment }) => {
     const { smtpProxy } = deployment;
-    const { phone, panel } = await setUpPanel(deployment);
+    const { phone, panel } = await deployment.setUpPanel(VARIABLES);
     await waitUntil(() => expect(smtpProxy.connectionCount).toBe(0));
     smtpProxy.mode = 'hang';
     void Promise.allSettled(
       Array.from({ length: HANGING_REQUEST_COUNT }, (_, index) => {
         const body = { email: `user${index}@example.com` };
         return [
-          phone.send('POST', '/auth/code', body),
-          phone.send('POST', `${panel.path}/invites`, body),
+          phone.callApi('POST', '/auth/code', body),
+          phone.callApi('POST', `${panel.path}/invites`, body),
         ];
       }).flat()
     );

@@ -162,7 +162,7 @@ describe('the webhook', () => {
     network.setInterceptor(() => 'hold');
     panel.device.tripTamperSwitch();
     const { simNumber: from, text: report } = network.takeHeldTexts()[0]!;
-    const storedPanel = await phone.get(panel.path);
+    const storedPanel = await phone.getResource(panel.path);
     const corruptedReports = fc
       .tuple(
         fc.integer({ min: 1, max: report.length - 1 }),
@@ -185,6 +185,6 @@ describe('the webhook', () => {
       { seed: FAULT_SEED, numRuns: 200 }
     );
 
-    expect(await phone.get(panel.path)).toEqual(storedPanel);
+    expect(await phone.getResource(panel.path)).toEqual(storedPanel);
   });
 });

@@ -116,7 +116,9 @@ describe(`${FAULT_REPORT_COUNT} reports under the faults of seed ${FAULT_SEED}`,
     for (const phone of deployment.phones) {
       for (const panel of getPanelsOfUser(phone.email)) {
         // The first request on a connection that a fault has closed can get 503.
-        const storedPanel = await waitUntil(() => phone.get(panel.path));
+        const storedPanel = await waitUntil(() =>
+          phone.getResource(panel.path)
+        );
         expect(storedPanel).toMatchObject(getSimulatedStatus(panel));
       }
     }

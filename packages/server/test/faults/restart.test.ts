@@ -22,7 +22,7 @@ describe.concurrent('a restart by SIGKILL', () => {
     );
     const arming = createCommandRequest('arm');
     await phone.runCommand('POST', `${path}/commands`, arming);
-    const { delayEndsAt } = await phone.get(path);
+    const { delayEndsAt } = await phone.getResource(path);
     const textsBeforeRestart = [...deployment.gateway.outgoingTexts];
 
     await waitUntilTime(Date.parse(delayEndsAt) - (EXIT_DELAY_SEC - 10) * 1000);
@@ -30,7 +30,7 @@ describe.concurrent('a restart by SIGKILL', () => {
 
     // A simulated panel has no timer: it reports nothing until it is run.
     await waitUntilTime(Date.parse(delayEndsAt) + 1000);
-    expect(await phone.get(path)).toMatchObject({
+    expect(await phone.getResource(path)).toMatchObject({
       state: 'exitDelay',
       delayEndsAt,
     });
@@ -50,13 +50,13 @@ describe.concurrent('a restart by SIGKILL', () => {
       if (status === 'pending') gateway.hangingSimNumbers.add(device.simNumber);
       else simulator.relay.setMode(device.simNumber, 'silent');
       const request = Promise.allSettled([
-        phone.send('POST', `${path}/commands`, createCommandRequest('arm')),
+        phone.callApi('POST', `${path}/commands`, createCommandRequest('arm')),
       ]);
       await waitUntil(() =>
         expect(phone.panels.get(id)?.activeCommand).toBeTruthy()
       );
       const { id: commandId, expiresAt } = phone.panels.get(id)!.activeCommand!;
-      const getCommand = () => phone.get(`/commands/${commandId}`);
+      const getCommand = () => phone.getResource(`/commands/${commandId}`);
       await waitUntil(async () =>
         expect(await getCommand()).toHaveProperty('status', status)
       );

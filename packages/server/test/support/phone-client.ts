@@ -9,19 +9,19 @@ export class PhoneClient {
   constructor(private readonly serverUrl: string) {}
 
   async signIn(email: string, inbox: SmtpInbox) {
-    const { challengeId } = await this.send('POST', '/auth/code', { email });
-    const { token } = await this.send('POST', '/auth/verify', {
+    const { challengeId } = await this.callApi('POST', '/auth/code', { email });
+    const { token } = await this.callApi('POST', '/auth/verify', {
       challengeId,
       code: inbox.findSignInCode(email)?.code,
     });
     this.token = token;
   }
 
-  get(path: string) {
-    return this.send('GET', path);
+  getResource(path: string) {
+    return this.callApi('GET', path);
   }
 
-  async send(method: string, path: string, body?: object) {
+  async callApi(method: string, path: string, body?: object) {
     const response = await fetch(`${this.serverUrl}${path}`, {
       method,
       headers: {
@@ -39,13 +39,33 @@ export class PhoneClient {
 
   /** Sends a command, and returns it once it is neither pending nor sent. */
   async runCommand(method: string, path: string, body: object) {
-    const { id } = await this.send(method, path, body);
+    const { id } = await this.callApi(method, path, body);
     await waitUntil(async () =>
-      expect(await this.get(`/commands/${id}`)).not.toHaveProperty(
+      expect(await this.getResource(`/commands/${id}`)).not.toHaveProperty(
         'resolvedAt',
         null
       )
     );
-    return this.get(`/commands/${id}`);
+    return this.getResource(`/commands/${id}`);
+  }
+
+  /** Resolves when the panel is paired and its configuration is imported. */
+  async pairPanel(simNumber: string, password: string) {
+    const { panelId: id, status } = await this.runCommand('POST', '/panels', {
+      name: 'Home',
+      siteType: 'home',
+      simNumber,
+      timezone: 'Europe/Amsterdam',
+      commandText: `${password} PAIR`,
+    });
+    expect(status).toBe('acked');
+    const path = `/panels/${id}`;
+    await waitUntil(async () =>
+      expect(await this.getResource(path)).not.toHaveProperty(
+        'scheduleCount',
+        null
+      )
+    );
+    return { id, path };
   }
 }

@@ -72,7 +72,7 @@ export class TestPhone {
   }
 
   /** `route` is a method and a path, such as `GET /panels`. */
-  async request(
+  async sendRequest(
     route: string,
     body?: object | string,
     headers: Record<string, string> = {}
@@ -88,15 +88,15 @@ export class TestPhone {
   }
 
   /** Returns the body of a response that must be a success. */
-  async call<Body>(route: string, body?: object): Promise<Body> {
-    const response = await this.request(route, body);
+  async callApi<Body>(route: string, body?: object): Promise<Body> {
+    const response = await this.sendRequest(route, body);
     expect(response.ok, `${route} answered ${response.text}`).toBe(true);
     return response.body as Body;
   }
 
   /** Returns the command as it stands after the panel's reply, if there is one. */
   async runCommand(route: string, body: object): Promise<Command> {
-    return this.getCommand(await this.call<Command>(route, body));
+    return this.getCommand(await this.callApi<Command>(route, body));
   }
 
   requestCommand(
@@ -104,7 +104,7 @@ export class TestPhone {
     type: string,
     fields: object = {}
   ): Promise<Response> {
-    return this.request(`POST ${panel.path}/commands`, {
+    return this.sendRequest(`POST ${panel.path}/commands`, {
       type,
       commandText: `${PASSWORD} ${type.toUpperCase()}`,
       ...fields,
@@ -134,15 +134,15 @@ export class TestPhone {
   }
 
   getCommand({ id }: { id: string }): Promise<Command> {
-    return this.call(`GET /commands/${id}`);
+    return this.callApi(`GET /commands/${id}`);
   }
 
   getPanel({ id }: { id: string }): Promise<Panel> {
-    return this.call(`GET /panels/${id}`);
+    return this.callApi(`GET /panels/${id}`);
   }
 
   async listEvents(query = ''): Promise<PanelEvent[]> {
-    const page = await this.call<{ items: PanelEvent[] }>(
+    const page = await this.callApi<{ items: PanelEvent[] }>(
       `GET /events?${query}`
     );
     return page.items;
@@ -174,11 +174,11 @@ export class TestPhone {
   }
 
   async sharePanel(panel: TestPanel, invitee: TestPhone): Promise<void> {
-    const { code } = await this.call<{ code: string }>(
+    const { code } = await this.callApi<{ code: string }>(
       `POST ${panel.path}/invites`,
       { email: invitee.account.email }
     );
-    await invitee.call('POST /invites/accept', { code });
+    await invitee.callApi('POST /invites/accept', { code });
     this.environment.inbox.clearEmails();
   }
 

@@ -78,7 +78,8 @@ export class ConnectedPhone extends PhoneClient {
   private async refetchPanels(): Promise<void> {
     while (this.socket.connected) {
       try {
-        for (const panel of await this.get('/panels')) this.storePanel(panel);
+        for (const panel of await this.getResource('/panels'))
+          this.storePanel(panel);
         return;
       } catch {
         await delay(RETRY_DELAY_MS);

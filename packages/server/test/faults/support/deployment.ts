@@ -122,15 +122,16 @@ export class Deployment {
       password: PASSWORD,
       settings: { exitDelaySec, entryDelaySec: 0 },
     });
-    const { panelId: id } = await owner.runCommand('POST', '/panels', {
-      name: 'Home',
-      siteType: 'home',
-      simNumber,
-      timezone: 'Europe/Amsterdam',
-      commandText: `${PASSWORD} PAIR`,
-    });
+    const { id, path } = await owner.pairPanel(simNumber, PASSWORD);
     await waitUntil(() => expect(owner.panels.get(id)?.scheduleCount).toBe(0));
-    return { id, path: `/panels/${id}`, device };
+    return { id, path, device };
+  }
+
+  /** Starts an instance, with one phone that owns one panel. */
+  async setUpPanel(variables: Environment = {}) {
+    const instance = await this.startInstance(variables);
+    const phone = await this.addPhone(instance);
+    return { instance, phone, panel: await this.pairPanel(phone) };
   }
 
   async sharePanel(
@@ -138,10 +139,10 @@ export class Deployment {
     owner: ConnectedPhone,
     invitee: ConnectedPhone
   ): Promise<void> {
-    const { code } = await owner.send('POST', `${path}/invites`, {
+    const { code } = await owner.callApi('POST', `${path}/invites`, {
       email: invitee.email,
     });
-    await invitee.send('POST', '/invites/accept', { code });
+    await invitee.callApi('POST', '/invites/accept', { code });
   }
 
   /** Returns the output of every process, including the killed ones. */

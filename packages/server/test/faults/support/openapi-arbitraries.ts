@@ -31,7 +31,7 @@ export interface Operation extends OperationObject {
   path: string;
 }
 
-export interface GeneratedRequest {
+interface GeneratedRequest {
   /** The path with its query. */
   target: string;
   body?: string;

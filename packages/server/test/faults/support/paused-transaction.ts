@@ -1,6 +1,6 @@
 // Holds a report's transaction at an exact step, so that a test can inject a fault there.
-import pg from 'pg';
 import { expect } from 'vitest';
+import { runWithClient } from '../../../src/database/client.js';
 import type { TestDatabase } from '../../support/database.js';
 import { waitUntil } from '../../support/wait-until.js';
 
@@ -17,9 +17,7 @@ export async function pauseEventTransaction(
   causeEvent: () => unknown,
   injectFault: () => unknown
 ): Promise<void> {
-  const client = new pg.Client(database.url);
-  await client.connect();
-  try {
+  await runWithClient({ connectionString: database.url }, async client => {
     await client.query(`
       SELECT pg_advisory_lock(${LOCK_KEY});
       CREATE FUNCTION wait_for_lock() RETURNS trigger LANGUAGE plpgsql AS
@@ -37,7 +35,5 @@ export async function pauseEventTransaction(
       ).toHaveProperty('rowCount', 1)
     );
     await injectFault();
-  } finally {
-    await client.end();
-  }
+  });
 }

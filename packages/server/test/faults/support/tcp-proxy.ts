@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 /** `reset` closes each new connection. `hang` accepts it and never answers. */
-export type ProxyMode = 'forward' | 'reset' | 'hang';
+type ProxyMode = 'forward' | 'reset' | 'hang';
 
 const DEFAULT_POSTGRESQL_PORT = 5432;
 
