@@ -8,6 +8,7 @@ import {
   signOut,
   waitUntilStored,
 } from './support/flows';
+import type { Phone } from './support/Phone';
 
 test('names a wrong sign-in code and keeps the input', async ({
   backend,
@@ -93,16 +94,20 @@ test('signs out a lost phone at once from Signed-in phones', async ({
 });
 
 test.describe('Alarm check', () => {
+  async function sendTestAlarm(phone: Phone) {
+    await phone.openTab('Account');
+    await phone.openRows('Alarm check, Ready');
+    await phone.pressButton('Send a test alarm');
+  }
+
   test('delivers a test alarm and shows its duration', async ({
     openPhone,
     owner,
     panel,
   }) => {
     const phone = await openPhone({ session: owner, panels: [panel] });
-    await phone.openTab('Account');
-    await phone.openRows('Alarm check, Ready');
 
-    await phone.pressButton('Send a test alarm');
+    await sendTestAlarm(phone);
     await expect(phone.getNotifications()).toContainText('Test alarm');
     await expect(phone.getText('This is only a test')).toBeVisible();
     await phone.pressButton('Done');
@@ -118,10 +123,8 @@ test.describe('Alarm check', () => {
     panel,
   }) => {
     const phone = await openPhone({ session: owner, panels: [panel] });
-    await phone.openTab('Account');
-    await phone.openRows('Alarm check, Ready');
 
-    await phone.pressButton('Send a test alarm');
+    await sendTestAlarm(phone);
     await expect(phone.getText('This is only a test')).toBeVisible();
     await phone.pressButton('Done');
 

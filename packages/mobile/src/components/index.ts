@@ -31,7 +31,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetHost } from './SheetHost';
-export { ListSkeleton, Skeleton } from './Skeleton';
+export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StateBadge } from './StateBadge';
 export { Text } from './Text';
