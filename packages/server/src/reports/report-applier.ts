@@ -23,8 +23,8 @@ import {
   getUpgradeProgress,
 } from '../supervision/deadlines.js';
 import {
+  findSequencesToRequest,
   isGapUnrecoverable,
-  listSkippedSequences,
   recordSequence,
 } from './sequences.js';
 
@@ -109,7 +109,7 @@ export class ReportApplier {
     if (resolvedCommand)
       this.lifecycle.publishCommand(transaction, resolvedCommand);
 
-    const sequences = listSkippedSequences(panel.snapshotSequence, sequence);
+    const sequences = await findSequencesToRequest(queries, panel, sequence);
     if (sequences.length > 0)
       this.sender.sendAfterCommit(transaction, panel, {
         type: 'resend',

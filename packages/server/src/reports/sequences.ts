@@ -5,6 +5,9 @@ import { reports, type PanelRow } from '../database/schema/index.js';
 import { cacheStatement } from '../database/statements.js';
 import { RETAINED_REPORT_COUNT } from '../protocol/index.js';
 
+/** In reports. A lost RESEND is repeated while the panel still retains the report. */
+const RECHECK_INTERVAL = RETAINED_REPORT_COUNT / 2;
+
 const insertSequence = cacheStatement(queries =>
   queries
     .insert(reports)
@@ -32,10 +35,7 @@ export async function recordSequence(
 }
 
 /** Returns the sequences after `previous` and before `latest` that the panel still retains. */
-export function listSkippedSequences(
-  previous: number,
-  latest: number
-): number[] {
+function listSkippedSequences(previous: number, latest: number): number[] {
   const first = Math.max(previous, latest - RETAINED_REPORT_COUNT) + 1;
   return Array.from({ length: latest - first }, (_, index) => first + index);
 }
@@ -64,4 +64,22 @@ export async function findMissingSequences(
   return listSkippedSequences(0, latest).filter(
     sequence => !received.has(sequence)
   );
+}
+
+/**
+ * Returns what to request when the report with `sequence` arrives: its own gap,
+ * and periodically older gaps too, since a panel that keeps reporting is never polled.
+ */
+export async function findSequencesToRequest(
+  queries: Queries,
+  panel: PanelRow,
+  sequence: number
+): Promise<number[]> {
+  const previous = panel.snapshotSequence;
+  const isRecheckDue =
+    Math.floor(sequence / RECHECK_INTERVAL) >
+    Math.floor(previous / RECHECK_INTERVAL);
+  return isRecheckDue
+    ? findMissingSequences(queries, { ...panel, snapshotSequence: sequence })
+    : listSkippedSequences(previous, sequence);
 }

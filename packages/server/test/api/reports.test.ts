@@ -200,6 +200,26 @@ describe('a lost report', () => {
     ]);
   });
 
+  it('is recovered without a poll when the RESEND is lost and the panel keeps reporting', async ({
+    environment,
+    owner,
+    panel,
+  }) => {
+    await environment.holdReports(() =>
+      panel.device.useKeypad('arm', PASSWORD)
+    );
+    await environment.interceptTexts('toPanel', 'drop', () =>
+      panel.device.presentRfidTag()
+    );
+    for (let count = 0; count < 10; count++)
+      panel.device.setPowerSource(count % 2 ? 'mains' : 'backup');
+    await environment.advanceTime(1);
+
+    expect(await owner.listEvents()).toContainEqual(
+      expect.objectContaining({ type: 'armed' })
+    );
+  });
+
   it('is recovered only among the last 20 reports', async ({
     environment,
     owner,
