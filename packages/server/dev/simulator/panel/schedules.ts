@@ -28,7 +28,7 @@ function resolveLocalTime(
   return (gapEnd ?? earlier).epochMilliseconds;
 }
 
-/** Returns the occurrences later than `after` on the first day that has any, in order. */
+/** Returns the occurrences later than `after` on the first day that has one, in order. */
 function findNextOccurrences(state: PanelState, after: number): Occurrence[] {
   const entries = state.schedules
     .filter(entry => entry.enabled)
