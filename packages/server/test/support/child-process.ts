@@ -1,6 +1,7 @@
 // Child processes for tests that run real programs.
 import { spawn } from 'node:child_process';
 import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -22,20 +23,23 @@ export interface RunningProcess {
 }
 
 /**
- * Picks a port below the ephemeral range, so that the system does not assign
- * it to another socket before the caller binds it.
+ * Returns a TCP port that stays free until the caller binds it, and across a
+ * restart. It is below the ephemeral range, so the system does not assign it. A
+ * UDP socket on the same number reserves it against other test processes.
  */
 export async function findFreePort(): Promise<number> {
   const port = randomInt(10_000, 32_768);
-  const server = createServer().listen(port, '127.0.0.1');
   try {
+    const reservation = createSocket('udp4').unref();
+    await once(reservation.bind(port, '127.0.0.1'), 'listening');
+    const server = createServer().listen(port, '127.0.0.1');
     await once(server, 'listening');
+    await once(server.close(), 'close');
+    return port;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     return findFreePort();
   }
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** The process inherits no variable: it gets exactly `environment`. */
