@@ -16,7 +16,7 @@ import { cacheStatement } from '../database/statements.js';
 import type { PanelView } from '../panels/panel-view.js';
 import type { PanelEvent as ReportedEvent } from '../protocol/index.js';
 import { NotificationsService } from '../push/notifications.service.js';
-import { getUserRoom, Publisher } from '../push/publisher.js';
+import { getMemberRooms, Publisher } from '../push/publisher.js';
 import { mapEvent } from './events.dto.js';
 
 type NewEvent = Omit<ReportedEvent, 'type'> &
@@ -103,7 +103,7 @@ export class EventWriter {
     await this.notifications.notifyMembers(transaction, panel, event);
     this.publisher.publishEvent(
       transaction,
-      panel.members.map(({ userId }) => getUserRoom(userId)),
+      getMemberRooms(panel.members),
       'event.created',
       mapEvent(event, user?.displayName ?? null)
     );

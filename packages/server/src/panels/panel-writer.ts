@@ -6,7 +6,7 @@ import { getOnlyRow, type Transaction } from '../database/database.js';
 import { createNullablePlaceholder } from '../database/operators.js';
 import { panels, role, type PanelRow } from '../database/schema/index.js';
 import { cacheStatementVariants } from '../database/statements.js';
-import { getUserRoom, Publisher } from '../push/publisher.js';
+import { getMemberRooms, Publisher } from '../push/publisher.js';
 import type { ServerEvents } from '../push/push.dto.js';
 import { mapPanel, panelViewColumns, type PanelView } from './panel-view.js';
 
@@ -70,7 +70,7 @@ export class PanelWriter {
   ): void {
     this.publisher.publishEvent(
       transaction,
-      panel.members.map(({ userId }) => getUserRoom(userId)),
+      getMemberRooms(panel.members),
       'panel.invalidated',
       { panelId: panel.id, resource }
     );
@@ -79,9 +79,9 @@ export class PanelWriter {
   private publishPanel(transaction: Transaction, panel: PanelView): void {
     const serverTime = this.clock.getTime().toISOString();
     for (const memberRole of role.enumValues) {
-      const rooms = panel.members
-        .filter(member => member.role === memberRole)
-        .map(({ userId }) => getUserRoom(userId));
+      const rooms = getMemberRooms(
+        panel.members.filter(member => member.role === memberRole)
+      );
       this.publisher.publishEvent(transaction, rooms, 'panel.changed', {
         panel: mapPanel(
           panel,

@@ -9,7 +9,7 @@ import {
   type PanelRow,
 } from '../database/schema/index.js';
 import { cacheStatement } from '../database/statements.js';
-import { getUserRoom, Publisher } from '../push/publisher.js';
+import { getMemberRooms, Publisher } from '../push/publisher.js';
 import {
   createPanelNotFoundError,
   lockAccessiblePanel,
@@ -101,7 +101,7 @@ export class PanelsService {
 
     this.publisher.publishEvent(
       transaction,
-      members.map(({ userId }) => getUserRoom(userId)),
+      getMemberRooms(members),
       'panel.removed',
       { panelId: panel.id }
     );

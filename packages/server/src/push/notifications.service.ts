@@ -24,7 +24,7 @@ import {
 import { cacheStatement } from '../database/statements.js';
 import type { PanelMember } from '../panels/panel-view.js';
 import { RateLimiter, type RateLimit } from '../rate-limits/rate-limiter.js';
-import { getSessionRoom, getUserRoom, Publisher } from './publisher.js';
+import { getSessionRoom, getMemberRooms, Publisher } from './publisher.js';
 import {
   NOTIFIED_EVENT_TYPES,
   type Acknowledgement,
@@ -113,7 +113,7 @@ export class NotificationsService {
       roles: ESCALATED_ROLES[type],
     });
 
-    const rooms = panel.members.map(({ userId }) => getUserRoom(userId));
+    const rooms = getMemberRooms(panel.members);
     this.publisher.publishEvent(
       transaction,
       rooms,

@@ -14,6 +14,10 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+export function getMemberRooms(members: { userId: string }[]): string[] {
+  return members.map(({ userId }) => getUserRoom(userId));
+}
+
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
