@@ -85,14 +85,12 @@ export function AddPanelScreen({
           control={control}
           name="simNumber"
           hint="The number of the SIM card in the panel, starting with + and its country code."
-
           onSubmitEditing={() => setFocus('password')}
         />
         <PanelPasswordField
           control={control}
           name="password"
           hint="The 4 to 6 digits that you use on its keypad. Stored only on this phone."
-
           onSubmitEditing={() => void submitForm()}
         />
       </View>

@@ -79,14 +79,12 @@ function ReconnectForm({
         control={control}
         name="simNumber"
         hint="The number of the SIM card that is in the panel now."
-
         onSubmitEditing={() => setFocus('password')}
       />
       <PanelPasswordField
         control={control}
         name="password"
         hint="The 4 to 6 digits that you use on the keypad."
-
         onSubmitEditing={() => void submitForm()}
       />
       <DiscardGuard hasChanges={isDirty} />
